@@ -1,0 +1,44 @@
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from sqlalchemy import URL, make_url
+from sqlalchemy.exc import DBAPIError
+from sqlalchemy.ext.asyncio import AsyncConnection, create_async_engine
+
+from app.config import DatabaseSettings
+from app.errors import ServiceError
+from app.schemas import ErrorCode
+
+
+def parse_database_url(database_url: str) -> URL:
+    """Accept the `postgres://` and `postgresql://` addresses that hosts hand out."""
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+class Database:
+    def __init__(self, settings: DatabaseSettings) -> None:
+        self._timeout_seconds = settings.database_timeout_seconds
+        self._engine = create_async_engine(
+            parse_database_url(settings.database_url),
+            # Each statement is its own transaction, so no row lock waits on the event loop.
+            isolation_level="AUTOCOMMIT",
+            max_overflow=0,
+            pool_pre_ping=True,
+        )
+
+    @asynccontextmanager
+    async def connect(self) -> AsyncIterator[AsyncConnection]:
+        """Lend a connection; raise `unavailable` if the block fails in the driver or times out."""
+        try:
+            async with asyncio.timeout(self._timeout_seconds), self._engine.connect() as connection:
+                yield connection
+        except TimeoutError as error:
+            message = f"Database call exceeded {self._timeout_seconds:g} seconds"
+            raise ServiceError(ErrorCode.UNAVAILABLE, message) from error
+        except DBAPIError as error:
+            message = f"Database call failed with {type(error.orig).__name__}"
+            raise ServiceError(ErrorCode.UNAVAILABLE, message) from error
+
+    async def close(self) -> None:
+        await self._engine.dispose()
