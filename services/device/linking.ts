@@ -1,0 +1,5 @@
+export interface Linking {
+  /** Rejects if no installed app handles `url`. */
+  openUrl(url: string): Promise<void>;
+  openAppSettings(): Promise<void>;
+}

@@ -1,0 +1,4 @@
+export interface Network {
+  /** Reads the connection state without sending a request. */
+  isConnected(): Promise<boolean>;
+}

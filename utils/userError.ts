@@ -1,0 +1,18 @@
+import type { TranslationKey, TranslationParams } from '~/locales';
+
+/** A failure whose cause the user can act on; `translationKey` is the text that they see. */
+export class UserError extends Error {
+  readonly translationKey: TranslationKey;
+  readonly translationParams?: TranslationParams;
+
+  constructor(
+    message: string,
+    translationKey: TranslationKey,
+    translationParams?: TranslationParams
+  ) {
+    super(message);
+    this.name = 'UserError';
+    this.translationKey = translationKey;
+    this.translationParams = translationParams;
+  }
+}

@@ -1,0 +1,13 @@
+import type { TranslationKey, TranslationParams } from '~/locales';
+
+/** zod messages are strings, so a translation key and its parameters travel as JSON. */
+export function encodeMessage(key: TranslationKey, params?: TranslationParams): string {
+  return JSON.stringify({ key, params });
+}
+
+export function decodeMessage(message: string): {
+  key: TranslationKey;
+  params?: TranslationParams;
+} {
+  return JSON.parse(message);
+}
