@@ -1,6 +1,6 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
 const universeNative = require('eslint-config-universe/flat/native');
 const universeNode = require('eslint-config-universe/flat/node');
-const { defineConfig, globalIgnores } = require('eslint/config');
 
 /** Ordered from top to bottom: a layer imports only the layers after it. */
 const LAYERS = ['app', 'components', 'hooks', 'stores', 'services', 'pdf', 'domain', 'types'];
