@@ -1,0 +1,12 @@
+import { type SearchResult, useSearch } from './useSearch';
+
+import { getJobSearchFields } from '~/domain/searchFields';
+import { createSearchIndex } from '~/domain/searchIndex';
+import type { Job } from '~/types/job';
+
+const jobSearchIndex = createSearchIndex(getJobSearchFields);
+
+/** `jobs` must keep its identity between renders, or every render searches again. */
+export function useJobSearch(jobs: Job[], query: string): SearchResult<Job> {
+  return useSearch(jobSearchIndex, jobs, query);
+}
