@@ -30,7 +30,7 @@ class DatabaseSettings(BaseSettings):
 
 
 class Settings(DatabaseSettings):
-    host: str = "127.0.0.1"
+    bind_address: str = "127.0.0.1"
     port: int = Field(default=8000, ge=1, le=65535)
     worker_count: PositiveInt = 1
     trusted_proxies: Annotated[list[IPvAnyNetwork], NoDecode] = []

@@ -2,7 +2,8 @@ import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
-from sqlalchemy import URL, make_url
+from sqlalchemy import URL, event, make_url
+from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncConnection, create_async_engine
 
@@ -16,6 +17,16 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def disable_synchronous_commit(connection: DBAPIConnection, _pool_entry: object) -> None:
+    """All requests update the daily total, so waiting for the disk would serialize them.
+
+    A database crash can lose the counts of its last second.
+    """
+    cursor = connection.cursor()
+    cursor.execute("SET synchronous_commit = off")
+    cursor.close()
+
+
 class Database:
     def __init__(self, settings: DatabaseSettings) -> None:
         self._timeout_seconds = settings.database_timeout_seconds
@@ -26,6 +37,7 @@ class Database:
             max_overflow=0,
             pool_pre_ping=True,
         )
+        event.listen(self._engine.sync_engine, "connect", disable_synchronous_commit)
 
     @asynccontextmanager
     async def connect(self) -> AsyncIterator[AsyncConnection]:

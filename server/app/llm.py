@@ -1,10 +1,11 @@
 """The client of a chat-completions endpoint."""
 
 import asyncio
+from http import HTTPStatus
 from typing import Protocol
 
-import httpx2
-from pydantic import BaseModel, Field, ValidationError
+import aiohttp
+from pydantic import BaseModel, Field, HttpUrl, ValidationError
 
 from app.config import Settings
 from app.errors import ServiceError
@@ -52,9 +53,15 @@ def parse_completion(response_body: bytes) -> str:
 
 
 class ChatCompletionsClient:
-    def __init__(self, http_client: httpx2.AsyncClient, settings: Settings) -> None:
-        self._http_client = http_client
+    def __init__(self, base_url: HttpUrl, settings: Settings) -> None:
+        self._url = f"{str(base_url).rstrip('/')}/chat/completions"
         self._settings = settings
+        api_key = settings.llm_api_key
+        self._session = aiohttp.ClientSession(
+            headers={"Authorization": f"Bearer {api_key.get_secret_value()}"} if api_key else {},
+            # The quotas bound concurrency; a connection limit would only queue accepted requests.
+            connector=aiohttp.TCPConnector(limit=0),
+        )
 
     async def generate_text(self, system_prompt: str, source_text: str) -> str:
         request_body = {
@@ -67,26 +74,23 @@ class ChatCompletionsClient:
         }
         timeout_seconds = self._settings.llm_timeout_seconds
         try:
-            async with asyncio.timeout(timeout_seconds):
-                response = await self._http_client.post("chat/completions", json=request_body)
+            async with (
+                asyncio.timeout(timeout_seconds),
+                # A redirect would send the text to a host that nobody configured.
+                self._session.post(self._url, json=request_body, allow_redirects=False) as response,
+            ):
+                response_body = await response.read()
         except TimeoutError:
             message = f"Model call exceeded {timeout_seconds:g} seconds"
             raise ServiceError(ErrorCode.MODEL_TIMEOUT, message) from None
-        except httpx2.HTTPError as error:
+        except aiohttp.ClientError as error:
             message = f"Model call failed with {type(error).__name__}"
             raise ServiceError(ErrorCode.MODEL_ERROR, message) from None
 
-        if not response.is_success:
-            message = f"Model endpoint answered HTTP {response.status_code}"
+        if response.status != HTTPStatus.OK:
+            message = f"Model endpoint answered HTTP {response.status}"
             raise ServiceError(ErrorCode.MODEL_ERROR, message)
-        return parse_completion(response.content)
+        return parse_completion(response_body)
 
-
-def create_http_client(settings: Settings) -> httpx2.AsyncClient:
-    api_key = settings.llm_api_key
-    return httpx2.AsyncClient(
-        base_url=str(settings.llm_base_url),
-        headers={"Authorization": f"Bearer {api_key.get_secret_value()}"} if api_key else {},
-        timeout=None,
-        limits=httpx2.Limits(max_connections=None, max_keepalive_connections=100),
-    )
+    async def close(self) -> None:
+        await self._session.close()

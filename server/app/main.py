@@ -10,7 +10,7 @@ from app.api.dependencies import Services
 from app.config import Settings
 from app.database import Database
 from app.errors import register_error_handlers
-from app.llm import ChatCompletionsClient, LlmClient, create_http_client
+from app.llm import ChatCompletionsClient, LlmClient
 from app.middleware import BodyLimitMiddleware, UnexpectedErrorMiddleware
 from app.quotas import RateLimiter
 
@@ -24,8 +24,8 @@ async def open_services(
         stack.push_async_callback(database.close)
 
         if llm_client is None and settings.llm_base_url:
-            http_client = await stack.enter_async_context(create_http_client(settings))
-            llm_client = ChatCompletionsClient(http_client, settings)
+            llm_client = ChatCompletionsClient(settings.llm_base_url, settings)
+            stack.push_async_callback(llm_client.close)
 
         rate_limiter = RateLimiter(database, settings)
         task_group = await stack.enter_async_context(asyncio.TaskGroup())
@@ -35,9 +35,8 @@ async def open_services(
         yield Services(rate_limiter, llm_client)
 
 
-def create_app(settings: Settings | None = None, llm_client: LlmClient | None = None) -> FastAPI:
-    """Create the API. By default `settings` and `llm_client` come from the environment."""
-    settings = settings or Settings()
+def create_app(settings: Settings, llm_client: LlmClient | None = None) -> FastAPI:
+    """Create the API. Without `llm_client`, it calls the endpoint that `settings` names."""
 
     @asynccontextmanager
     async def run_lifespan(_app: FastAPI) -> AsyncIterator[dict[str, Services]]:
@@ -51,7 +50,7 @@ def create_app(settings: Settings | None = None, llm_client: LlmClient | None = 
         # The contract is the committed openapi.json; the server exposes only its two routes.
         openapi_url=None,
         # Telemetry would export client addresses and exception messages.
-        telemetry={"tracing": False, "metrics": False, "logs": False},
+        telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
     )
     app.include_router(assistant.router)
     app.include_router(health.router)

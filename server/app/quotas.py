@@ -1,16 +1,12 @@
-"""Request quotas, counted in PostgreSQL so that all workers share them.
-
-A window opens with the first request that it counts. All times come from the database's clock.
-"""
+"""Request quotas, counted in PostgreSQL so that all workers share them."""
 
 import asyncio
 import logging
 import math
-from dataclasses import dataclass
+from contextlib import suppress
 from datetime import timedelta
 
-from sqlalchemy import and_, bindparam, case, delete, func, or_, select
-from sqlalchemy.dialects.postgresql import Insert, insert
+from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
 from app.client_key import create_client_key
@@ -18,48 +14,17 @@ from app.config import Settings
 from app.database import Database
 from app.errors import ServiceError
 from app.models import RequestCounter
+from app.quota_statements import (
+    Quota,
+    build_cleanup_statement,
+    build_increment_statement,
+    build_reset_delay_query,
+)
 from app.schemas import ErrorCode
 
 logger = logging.getLogger(__name__)
 
 CLEANUP_INTERVAL_SECONDS = 600
-IS_EXPIRED = RequestCounter.expires_at <= func.now()
-
-
-@dataclass(frozen=True)
-class Quota:
-    name: str
-    request_limit: int
-    window: timedelta
-
-
-def build_increment_statement(quotas: list[Quota]) -> Insert:
-    """Increment all counters, or none if the table's check constraint rejects one.
-
-    Takes each counter's key as a parameter named after its quota. Rows are locked in the order of
-    `quotas`, which is the same for all requests, so concurrent statements cannot deadlock.
-    """
-    statement = insert(RequestCounter).values(
-        [
-            {
-                "key": bindparam(quota.name),
-                "request_count": 1,
-                "request_limit": quota.request_limit,
-                "expires_at": func.now() + quota.window,
-            }
-            for quota in quotas
-        ]
-    )
-    return statement.on_conflict_do_update(
-        index_elements=[RequestCounter.key],
-        set_={
-            "request_count": case((IS_EXPIRED, 1), else_=RequestCounter.request_count + 1),
-            "request_limit": statement.excluded.request_limit,
-            "expires_at": case(
-                (IS_EXPIRED, statement.excluded.expires_at), else_=RequestCounter.expires_at
-            ),
-        },
-    )
 
 
 class RateLimiter:
@@ -72,17 +37,7 @@ class RateLimiter:
             Quota("total_day", settings.rate_limit_total_per_day, timedelta(days=1)),
         ]
         self._increment_statement = build_increment_statement(quotas)
-        self._reset_delay_query = select(func.max(RequestCounter.expires_at) - func.now()).where(
-            or_(
-                *(
-                    and_(
-                        RequestCounter.key == bindparam(quota.name),
-                        RequestCounter.request_count >= quota.request_limit,
-                    )
-                    for quota in quotas
-                )
-            )
-        )
+        self._reset_delay_query = build_reset_delay_query(quotas)
 
     async def consume_quota(self, client_address: str) -> None:
         """Count one request against every quota, or count nothing and raise `rate_limited`."""
@@ -93,11 +48,12 @@ class RateLimiter:
             "total_day": "total_day",
         }
         async with self._database.connect() as connection:
-            try:
-                await connection.execute(self._increment_statement, counter_keys)
-            except IntegrityError:
-                reset_delay = await connection.scalar(self._reset_delay_query, counter_keys)
-                raise create_rate_limit_error(reset_delay) from None
+            # IntegrityError means that a concurrent request took the last unit of a quota.
+            with suppress(IntegrityError):
+                if await connection.scalar(self._increment_statement, counter_keys):
+                    return
+            reset_delay = await connection.scalar(self._reset_delay_query, counter_keys)
+        raise create_rate_limit_error(reset_delay)
 
     async def is_available(self) -> bool:
         """Return whether the database answers and has been migrated."""
@@ -110,14 +66,8 @@ class RateLimiter:
         return True
 
     async def delete_expired_counters(self) -> None:
-        # Skipping locked rows avoids a deadlock with an increment, which is renewing them anyway.
-        expired_keys = (
-            select(RequestCounter.key).where(IS_EXPIRED).with_for_update(skip_locked=True)
-        )
         async with self._database.connect() as connection:
-            await connection.execute(
-                delete(RequestCounter).where(RequestCounter.key.in_(expired_keys))
-            )
+            await connection.execute(build_cleanup_statement())
 
     async def run_cleanup_loop(self) -> None:
         while True:
