@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { calculateJobTotals, calculateTotals, type PricingInput } from '~/domain/pricing';
 import { buildJobDetails, buildLineItem, buildPayment } from '~/test/support/builders';
