@@ -94,9 +94,8 @@ export async function deleteLineItem(
 export async function updatePricingTerms(
   services: PricingServices,
   jobId: string,
-  changes: Partial<PricingTerms>
+  input: PricingTerms
 ): Promise<void> {
-  await commitJobChange(services, jobId, ({ job }) => ({
-    job: parseInput(pricingTermsInputSchema, { ...job, ...changes }),
-  }));
+  const terms = parseInput(pricingTermsInputSchema, input);
+  await commitJobChange(services, jobId, () => ({ job: terms }));
 }
