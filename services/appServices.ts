@@ -1,4 +1,6 @@
 import type { AssetReader } from './device/assetReader';
+import type { AudioPlayer } from './device/audioPlayer';
+import type { AudioRecorder } from './device/audioRecorder';
 import type { DatePicker } from './device/datePicker';
 import type { DeviceLocale } from './device/deviceLocale';
 import type { FilePicker } from './device/filePicker';
@@ -23,6 +25,8 @@ export type AppServices = {
   shareSheet: ShareSheet;
   imagePicker: ImagePicker;
   imageProcessor: ImageProcessor;
+  audioRecorder: AudioRecorder;
+  audioPlayer: AudioPlayer;
   filePicker: FilePicker;
   datePicker: DatePicker;
   assetReader: AssetReader;

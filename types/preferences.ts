@@ -18,3 +18,5 @@ export const preferencesSchema = z.object({
   backupReminderDismissedAt: timestampSchema.nullable().catch(null),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
+
+export const DEFAULT_PREFERENCES: Preferences = preferencesSchema.parse({});

@@ -1,4 +1,4 @@
-import type { TranslationKey, TranslationParams } from '~/locales';
+import type { Translate, TranslationKey, TranslationParams } from '~/locales';
 
 /** A failure whose cause the user can act on; `translationKey` is the text that they see. */
 export class UserError extends Error {
@@ -15,4 +15,10 @@ export class UserError extends Error {
     this.translationKey = translationKey;
     this.translationParams = translationParams;
   }
+}
+
+export function getErrorText(t: Translate, error: unknown): string {
+  return error instanceof UserError
+    ? t(error.translationKey, error.translationParams)
+    : t('common.errors.unexpected');
 }

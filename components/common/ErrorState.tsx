@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+
+import { useLocalizer } from '~/hooks/useLocalizer';
+import { getErrorText } from '~/utils/userError';
+
+type Props = { title: string; error: unknown; onRetry(): void };
+
+export function ErrorState({ title, error, onRetry }: Props): ReactNode {
+  const { t } = useLocalizer();
+  return (
+    <EmptyState icon="alert-circle-outline" title={title} message={getErrorText(t, error)}>
+      <Button variant="primary" label={t('common.actions.retry')} onPress={onRetry} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,42 @@
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+
+import { useNotice } from './useNotice';
+
+export type Action<Args extends unknown[]> = {
+  /** Keeps its identity across renders, and never rejects. */
+  run(...args: Args): Promise<void>;
+  isPending: boolean;
+};
+
+/** Wraps a user action: a call made while it runs is ignored, and a failure shows a notice. */
+export function useAction<Args extends unknown[]>(
+  action: (...args: Args) => Promise<unknown>
+): Action<Args> {
+  const { showError } = useNotice();
+  const [isPending, setIsPending] = useState(false);
+  // State updates only on the next render, which a second tap can precede.
+  const isRunningRef = useRef(false);
+  const actionRef = useRef(action);
+  useLayoutEffect(() => {
+    actionRef.current = action;
+  });
+
+  const run = useCallback(
+    async (...args: Args) => {
+      if (isRunningRef.current) return;
+      isRunningRef.current = true;
+      setIsPending(true);
+      try {
+        await actionRef.current(...args);
+      } catch (error) {
+        showError(error);
+      } finally {
+        isRunningRef.current = false;
+        setIsPending(false);
+      }
+    },
+    [showError]
+  );
+
+  return { run, isPending };
+}

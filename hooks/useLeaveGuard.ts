@@ -1,0 +1,25 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
+
+import { useConfirmDiscard } from './useConfirm';
+
+/**
+ * Asks before the screen is left while `hasUnsavedChanges`. Call the returned `allowLeaving`
+ * after a save, before navigating away.
+ */
+export function useLeaveGuard(hasUnsavedChanges: boolean): { allowLeaving(): void } {
+  const navigation = useNavigation();
+  const confirmDiscard = useConfirmDiscard();
+  const isAllowedRef = useRef(false);
+
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    if (isAllowedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  });
+
+  return {
+    allowLeaving() {
+      isAllowedRef.current = true;
+    },
+  };
+}
