@@ -27,3 +27,8 @@ export function countJobsByCustomerId(jobs: Job[]): Map<string, number> {
   }
   return jobCounts;
 }
+
+/** Returns one line that tells customers with the same name apart. */
+export function getCustomerSummary({ street, city, phone, email }: Customer): string {
+  return [street, city].filter(Boolean).join(', ') || phone || email;
+}

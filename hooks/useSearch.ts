@@ -5,6 +5,8 @@ import type { SearchIndex } from '~/domain/searchIndex';
 export type SearchResult<Item> = {
   /** In the order of the input; all of it when the query is blank. */
   matches: Item[];
+  /** The query that `matches` answers, which lags behind during fast typing. */
+  matchedQuery: string;
   /** True while `matches` covers only the first items, so an empty list is not yet "no results". */
   isSearching: boolean;
 };
@@ -43,5 +45,5 @@ export function useSearch<Item>(
     [searchIndex, searchableItems, hasQuery, deferredQuery]
   );
 
-  return { matches, isSearching };
+  return { matches, matchedQuery: deferredQuery, isSearching };
 }

@@ -1,0 +1,34 @@
+import { useMemo } from 'react';
+
+import { useRecords } from './useRecords';
+import { type SearchResult, useSearch } from './useSearch';
+
+import { sortCustomers } from '~/domain/customerDirectory';
+import { getCustomerSearchFields } from '~/domain/searchFields';
+import { createSearchIndex } from '~/domain/searchIndex';
+import type { Customer } from '~/types/customer';
+
+const MIN_SUGGESTION_NAME_LENGTH = 2;
+const MAX_SUGGESTION_COUNT = 3;
+
+const customerSearchIndex = createSearchIndex<Customer>(getCustomerSearchFields);
+const nameSearchIndex = createSearchIndex<Customer>(({ name }) => [name]);
+
+export function useCustomer(customerId: string): Customer | undefined {
+  return useRecords(({ customers }) => customers.find(({ id }) => id === customerId));
+}
+
+/** Searches every field. The matches are sorted by name. */
+export function useCustomerSearch(query: string): SearchResult<Customer> {
+  const customers = useRecords((records) => records.customers);
+  const sortedCustomers = useMemo(() => sortCustomers(customers), [customers]);
+  return useSearch(customerSearchIndex, sortedCustomers, query);
+}
+
+/** Returns the most recently saved customers whose name matches `name`. */
+export function useCustomerSuggestions(name: string): Customer[] {
+  const customers = useRecords((records) => records.customers);
+  const query = name.trim().length >= MIN_SUGGESTION_NAME_LENGTH ? name : '';
+  const { matches, matchedQuery } = useSearch(nameSearchIndex, customers, query);
+  return query && matchedQuery ? matches.slice(-MAX_SUGGESTION_COUNT).reverse() : [];
+}
