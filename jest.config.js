@@ -13,7 +13,7 @@ const TRANSFORMED_PACKAGES = [
 const sharedConfig = {
   roots: ['<rootDir>/test'],
   moduleNameMapper: {
-    '\\.css$': '<rootDir>/test/support/emptyModule.ts',
+    '\\.(css|bin)$': '<rootDir>/test/support/emptyModule.ts',
     '^~/(.*)$': '<rootDir>/$1',
   },
   transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],

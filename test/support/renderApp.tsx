@@ -1,0 +1,32 @@
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+
+import { AppProviders } from '~/components/app/AppProviders';
+import type { AppServices } from '~/services/appServices';
+
+/** Runs the promises and timers that are due within `durationMs` of fake time. */
+export async function advanceTime(durationMs = 0): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Renders the real routes on `services`, with fake timers, and waits for startup. */
+export async function renderApp(services: AppServices, initialUrl = '/') {
+  const app = renderRouter('./app', {
+    initialUrl,
+    wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
+  });
+  await advanceTime();
+  await advanceTime();
+  return app;
+}
+
+/** Presses the control with this accessible name, and waits for the work that it starts. */
+export async function press(name: string | RegExp, role = 'button'): Promise<void> {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await advanceTime();
+}
+
+/** Replaces a field's text and leaves the focus in it. */
+export async function typeText(label: string | RegExp, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTime();
+}
