@@ -1,3 +1,5 @@
+const path = require('node:path');
+
 const { fontFamilies, palettes } = require('./constants/theme');
 
 const colors = Object.fromEntries(
@@ -6,10 +8,8 @@ const colors = Object.fromEntries(
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: {
-    relative: true,
-    files: ['./{app,components}/**/*.tsx', './dev/!(node_modules|dist)/**/*.tsx'],
-  },
+  // Absolute, because dev/ shares this file and is exported from its own directory.
+  content: [path.join(__dirname, '{app,components}/**/*.tsx')],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   // Each Inter weight is its own family, so the font-* classes select a family, not a weight.

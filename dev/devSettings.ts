@@ -2,9 +2,15 @@ import { z } from 'zod';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-export const DEV_SETTINGS_STORAGE_KEY = 'dev.settings';
+import { DEV_SETTINGS_STORAGE_KEY } from './storageKeys';
 
-export const devSettingsSchema = z.object({
+/** `hang` holds each operation until the mode changes. */
+export const faultModeSchema = z.enum(['normal', 'slow', 'hang', 'fail']);
+
+/** `server` uses the real client; every other mode uses the fake assistant. */
+export const assistantModeSchema = z.enum(['server', 'succeed', 'delay', 'fail', 'refuse']);
+
+const devSettingsSchema = z.object({
   isCameraDenied: z.boolean().default(false),
   isPhotoLibraryDenied: z.boolean().default(false),
   isMicrophoneDenied: z.boolean().default(false),
@@ -12,11 +18,10 @@ export const devSettingsSchema = z.object({
   isOffline: z.boolean().default(false),
   /** As in Expo Go, where the share sheet takes one file at a time. */
   isSingleFileShare: z.boolean().default(false),
-  /** `hang` holds each operation until the mode changes. */
-  fileReadMode: z.enum(['normal', 'slow', 'hang', 'fail']).default('normal'),
-  printerMode: z.enum(['normal', 'slow', 'hang', 'fail']).default('normal'),
-  /** `server` uses the real client; every other mode uses the fake assistant. */
-  assistantMode: z.enum(['server', 'succeed', 'delay', 'fail', 'refuse']).default('server'),
+  fileReadMode: faultModeSchema.default('normal'),
+  fileWriteMode: faultModeSchema.default('normal'),
+  printerMode: faultModeSchema.default('normal'),
+  assistantMode: assistantModeSchema.default('server'),
   /** Overrides EXPO_PUBLIC_API_URL, so that one export serves any server port. */
   apiUrl: z.string().nullable().default(null),
   isPanelHidden: z.boolean().default(false),

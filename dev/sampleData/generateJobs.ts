@@ -1,10 +1,11 @@
+import { BLANK_JOB_FIELDS } from './blankJob';
 import { generateCustomers } from './generateCustomers';
 import { createRandom, type Random } from './random';
 import { createStatusEvents } from './statusEvents';
 import { COMMON_ITEMS, NOTE_SENTENCES, SERVICE_OFFERS, type ServiceOffer } from './vocabulary';
 
 import { summarizeJob } from '~/domain/jobSummary';
-import { isPositive, ZERO_AMOUNT } from '~/domain/money';
+import { isPositive } from '~/domain/money';
 import { calculateJobTotals } from '~/domain/pricing';
 import { getJobFilePath } from '~/services/storage/paths';
 import { type Customer, customerFieldsSchema } from '~/types/customer';
@@ -94,6 +95,7 @@ function generateJob(
   const updatedAt = new Date(createdAt.getTime() + 2 * HOUR_MS).toISOString();
   const hasDiscount = random.getBoolean(0.15);
   return {
+    ...BLANK_JOB_FIELDS,
     id: random.createId(),
     customerId: status === 'draft' ? null : customer.id,
     customerSnapshot: customerFieldsSchema.parse(customer),
@@ -102,23 +104,13 @@ function generateJob(
     serviceDate: random.getBoolean(0.5) ? toCalendarDate(createdAt) : null,
     workDetails: status === 'draft' && random.getBoolean(0.5) ? '' : offer.workDetails,
     notes: NOTE_SENTENCES.filter(() => random.getBoolean(0.3)).join(' '),
-    includeNotesInReport: null,
     status,
-    currency: 'USD',
     taxRatePct: random.pickItem(['8.25', '8.25', '6.75', '0']),
     discountType: hasDiscount ? random.pickItem(['percent', 'fixed'] as const) : 'none',
     discountValue: hasDiscount ? random.pickItem(['5', '10']) : '0',
-    depositAmount: '0',
-    templateId: null,
     createdAt: createdAt.toISOString(),
     updatedAt,
     completedAt: status === 'completed' ? updatedAt : null,
-    total: ZERO_AMOUNT,
-    amountPaid: ZERO_AMOUNT,
-    lineItemCount: 0,
-    estimateNumber: null,
-    invoice: null,
-    paidByMonth: {},
   };
 }
 

@@ -1,0 +1,68 @@
+import { subDays } from 'date-fns/subDays';
+
+import { BLANK_JOB_FIELDS } from './blankJob';
+import { SAMPLE_CUSTOMERS } from './sampleCustomers';
+import { SAMPLE_JOBS, type SampleJob } from './sampleJobs';
+import { createStatusEvents } from './statusEvents';
+
+import type { AppServices } from '~/services/appServices';
+import { EMPTY_CUSTOMER_FIELDS } from '~/types/customer';
+import type { Job } from '~/types/job';
+import { EMPTY_JOB_STORES, type JobDetails } from '~/types/jobDetails';
+import { toCalendarDate } from '~/utils/calendarDate';
+
+function createJobDetails(
+  { createId, getCurrentTime }: AppServices,
+  { customer, fields, lineItems = [], payments = [] }: SampleJob
+): JobDetails {
+  const createdAt = getCurrentTime().toISOString();
+  const isSavedCustomer = typeof customer === 'string';
+  const job: Job = {
+    ...BLANK_JOB_FIELDS,
+    customerId: isSavedCustomer ? customer : null,
+    customerSnapshot: isSavedCustomer
+      ? SAMPLE_CUSTOMERS[customer]
+      : { ...EMPTY_CUSTOMER_FIELDS, ...customer },
+    trade: 'plumbing',
+    taxRatePct: lineItems.length > 0 ? '8.25' : '0',
+    createdAt,
+    updatedAt: createdAt,
+    completedAt: fields.status === 'completed' ? createdAt : null,
+    ...fields,
+  };
+  return {
+    ...EMPTY_JOB_STORES,
+    job,
+    statusEvents: createStatusEvents(job, createId),
+    lineItems: lineItems.map(([kind, description, quantity, unitPrice], sort) => {
+      const lineFields = { kind, description, quantity, unitPrice, isTaxable: true };
+      return { ...lineFields, id: createId(), jobId: job.id, sort };
+    }),
+    payments: payments.map(([amount, method]) => {
+      const paidOn = toCalendarDate(getCurrentTime());
+      return { id: createId(), jobId: job.id, amount, method, paidOn, note: '' };
+    }),
+  };
+}
+
+async function addSampleJob(services: AppServices, sampleJob: SampleJob): Promise<void> {
+  const creationTime = subDays(services.getCurrentTime(), sampleJob.ageInDays);
+  const pastServices = { ...services, getCurrentTime: () => creationTime };
+  await services.repository.commit(() => ({
+    jobDetails: createJobDetails(pastServices, sampleJob),
+  }));
+}
+
+/** Adds a plumber's customers and jobs, dated relative to the current time. */
+export async function addSampleBusiness(services: AppServices): Promise<void> {
+  const createdAt = subDays(services.getCurrentTime(), 90).toISOString();
+  const customers = Object.entries(SAMPLE_CUSTOMERS).map(([id, fields]) => ({
+    ...fields,
+    id,
+    createdAt,
+  }));
+  await services.repository.commit(({ records }) => ({
+    customers: [...records.customers, ...customers],
+  }));
+  for (const sampleJob of SAMPLE_JOBS) await addSampleJob(services, sampleJob);
+}

@@ -1,0 +1,25 @@
+import type { BusinessProfile } from '~/types/businessProfile';
+
+export const SAMPLE_PROFILE: BusinessProfile = {
+  id: 'sample-profile',
+  name: 'Montoya Plumbing',
+  tradeLine: 'Plumbing and water heaters',
+  address: '742 South Flores Street\nSan Antonio, TX 78204',
+  phone: '(210) 555-0188',
+  email: 'office@montoya.example',
+  logoPath: null,
+  currency: 'USD',
+  taxId: '',
+  licenseNumber: 'M-40218',
+  legalNotice: '',
+  paymentInstructions: 'Cash, or check payable to Montoya Plumbing.',
+  terms: 'Labor is guaranteed for 90 days. Parts carry the warranty of their manufacturer.',
+  taxLabel: '',
+  paymentTermDays: 15,
+  estimateValidityDays: 30,
+  paperSize: 'letter',
+  estimatePrefix: 'EST-',
+  invoicePrefix: 'INV-',
+  nextEstimateNo: 1,
+  nextInvoiceNo: 1,
+};
