@@ -1,14 +1,22 @@
+import { findLatestDocument } from './jobSummary';
+
+import type { Translate } from '~/locales';
 import type { BusinessProfile } from '~/types/businessProfile';
-import type { DocumentKind } from '~/types/generatedDocument';
+import type { DocumentKind, GeneratedDocument } from '~/types/generatedDocument';
 
 const MIN_DIGIT_COUNT = 4;
 
 export type NumberedKind = Exclude<DocumentKind, 'report'>;
 export type DocumentCounters = Pick<BusinessProfile, 'nextEstimateNo' | 'nextInvoiceNo'>;
 
-const NUMBERING_FIELDS = {
-  estimate: { prefix: 'estimatePrefix', counter: 'nextEstimateNo' },
-  invoice: { prefix: 'invoicePrefix', counter: 'nextInvoiceNo' },
+/** The profile fields that give each kind its number and its default due date. */
+export const NUMBERING_FIELDS = {
+  estimate: {
+    prefix: 'estimatePrefix',
+    counter: 'nextEstimateNo',
+    dayCount: 'estimateValidityDays',
+  },
+  invoice: { prefix: 'invoicePrefix', counter: 'nextInvoiceNo', dayCount: 'paymentTermDays' },
 } as const;
 
 export function formatDocumentNumber(prefix: string, sequenceNumber: number): string {
@@ -18,6 +26,16 @@ export function formatDocumentNumber(prefix: string, sequenceNumber: number): st
 export function getNextDocumentNumber(profile: BusinessProfile, kind: NumberedKind): string {
   const { prefix, counter } = NUMBERING_FIELDS[kind];
   return formatDocumentNumber(profile[prefix], profile[counter]);
+}
+
+/** A job keeps the number of its first saved document of each kind. */
+export function getDocumentNumber(
+  documents: GeneratedDocument[],
+  profile: BusinessProfile,
+  kind: DocumentKind
+): string | null {
+  if (kind === 'report') return null;
+  return findLatestDocument(documents, kind)?.number ?? getNextDocumentNumber(profile, kind);
 }
 
 export function advanceDocumentCounter(
@@ -38,4 +56,13 @@ export function raiseDocumentCounters(
     nextEstimateNo: Math.max(profile.nextEstimateNo, minimumCounters.nextEstimateNo),
     nextInvoiceNo: Math.max(profile.nextInvoiceNo, minimumCounters.nextInvoiceNo),
   };
+}
+
+/** Such as "Invoice INV-0007", or "Report". */
+export function getDocumentTitle(
+  t: Translate,
+  { kind, number }: Pick<GeneratedDocument, 'kind' | 'number'>
+): string {
+  const kindName = t(`common.documentKinds.${kind}`);
+  return number === null ? kindName : `${kindName} ${number}`;
 }

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '~/components/common/Button';
+import { useLocalizer } from '~/hooks/useLocalizer';
+import type { Language } from '~/types/preferences';
+
+type Props = { language: Language; onChange(language: Language): void };
+
+/** Switches what a customer will read to the other language; the interface keeps its own. */
+export function LanguageToggle({ language, onChange }: Props): ReactNode {
+  const { t } = useLocalizer();
+  const otherLanguage = language === 'en' ? 'es' : 'en';
+  return (
+    <Button
+      variant="text"
+      isSmall
+      icon="translate"
+      label={t(`documents.switchLanguage.${otherLanguage}`)}
+      onPress={() => onChange(otherLanguage)}
+    />
+  );
+}
