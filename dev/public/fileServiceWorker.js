@@ -1,5 +1,6 @@
 // Serves the browser file system under /files/, so that its URIs load in images and audio as
 // file URIs do on a phone. dev/standIns/fileDatabase.ts creates and writes the database.
+/* global indexedDB, Response, self, URL */
 
 function awaitRequest(request) {
   return new Promise((resolve, reject) => {
