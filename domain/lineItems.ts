@@ -1,4 +1,5 @@
 import { MAX_LINE_ITEM_COUNT } from '~/constants/limits';
+import type { LineItemFields } from '~/types/lineItem';
 import { UserError } from '~/utils/userError';
 
 export function assertLineItemCount(lineItemCount: number): void {
@@ -18,3 +19,11 @@ export function moveItem<Item>(items: Item[], index: number, offset: number): It
   reorderedItems.splice(Math.max(index + offset, 0), 0, ...movedItems);
   return reorderedItems;
 }
+
+/** Edits to a list of line items, whether a job stores it or a template's form holds it. */
+export type LineItemActions = {
+  add(fields: LineItemFields): Promise<void> | void;
+  update(index: number, fields: LineItemFields): Promise<void> | void;
+  move(index: number, offset: number): Promise<void> | void;
+  remove(index: number): Promise<void> | void;
+};

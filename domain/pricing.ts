@@ -106,3 +106,19 @@ export function calculateJobTotals({
   });
   return { ...totals, amountPaid };
 }
+
+/**
+ * Returns the credit left by raising a payment from `oldAmount` (zero for a new payment) to
+ * `newAmount`. A payment that is not raised overpays nothing new, so that returns zero.
+ */
+export function calculateNewCredit(
+  total: string,
+  amountPaid: string,
+  oldAmount: string,
+  newAmount: string
+): string {
+  const increase = subtractAmounts(newAmount, oldAmount);
+  return isPositive(increase)
+    ? subtractAmounts(sumAmounts([amountPaid, increase]), total)
+    : ZERO_AMOUNT;
+}

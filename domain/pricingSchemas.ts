@@ -12,19 +12,12 @@ import {
 import { descriptionSchema, lineSchema, REQUIRED_MESSAGE } from './fieldSchemas';
 import { isPositive } from './money';
 
-import type { Job } from '~/types/job';
 import { type JobPayment, paymentMethodSchema } from '~/types/jobPayment';
 import { type LineItemFields, lineItemKindSchema } from '~/types/lineItem';
 import { calendarDateSchema } from '~/types/scalars';
 import { encodeMessage } from '~/utils/validationMessage';
 
 export type PaymentFields = Omit<JobPayment, 'id' | 'jobId'>;
-
-/** The job's own inputs to its totals and its estimate. */
-export type PricingTerms = Pick<
-  Job,
-  'discountType' | 'discountValue' | 'taxRatePct' | 'depositAmount'
->;
 
 function getErrorMessage(
   errorCode: DecimalErrorCode,
@@ -86,25 +79,4 @@ export function createPaymentSchema(
     paidOn: calendarDateSchema,
     note: lineSchema,
   });
-}
-
-export function createPricingTermsSchema(
-  decimalSeparator: DecimalSeparator
-): z.ZodType<PricingTerms, PricingTerms> {
-  const options = { decimalSeparator, isOptional: true };
-  const percentSchema = createDecimalSchema({ ...options, fieldType: 'percent' });
-  const amountSchema = createDecimalSchema({ ...options, fieldType: 'amount' });
-  const sharedFields = { taxRatePct: percentSchema, depositAmount: amountSchema };
-  return z
-    .discriminatedUnion('discountType', [
-      z.object({ discountType: z.literal('fixed'), discountValue: amountSchema, ...sharedFields }),
-      z.object({
-        discountType: z.enum(['none', 'percent']),
-        discountValue: percentSchema,
-        ...sharedFields,
-      }),
-    ])
-    .transform((terms) =>
-      isPositive(terms.discountValue) ? terms : { ...terms, discountType: 'none' as const }
-    );
 }

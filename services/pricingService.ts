@@ -4,11 +4,8 @@ import { assertJobUnlocked, commitJobChange } from './jobCommit';
 import { parseInput } from '~/domain/fieldSchemas';
 import { assertLineItemCount, moveItem } from '~/domain/lineItems';
 import { addPriceEntry } from '~/domain/priceHistory';
-import {
-  createLineItemSchema,
-  createPricingTermsSchema,
-  type PricingTerms,
-} from '~/domain/pricingSchemas';
+import { createLineItemSchema } from '~/domain/pricingSchemas';
+import { createPricingTermsSchema, type PricingTerms } from '~/domain/pricingTerms';
 import type { LineItem, LineItemFields } from '~/types/lineItem';
 
 type PricingServices = Pick<AppServices, 'repository' | 'createId' | 'getCurrentTime'>;
