@@ -13,6 +13,7 @@ const MAX_DISTANCE = 2;
 const OUT_OF_RANGE = MAX_DISTANCE + 1;
 /** Setting this bit lowercases a Latin-1 letter. */
 const LOWERCASE_BIT = 0x20;
+const ALL_LETTERS_MASK = ~0;
 
 export type Candidate = { word: string; frequencyClass: number };
 
@@ -35,6 +36,14 @@ export function findCandidates({ edges, rootNode }: Dawg, query: string): Candid
     Array.from({ length: queryLength + 1 }, (_cell, column) =>
       depth === 0 || column === 0 ? depth + column : OUT_OF_RANGE
     )
+  );
+
+  // One bit per letter that the band compares at each depth. A shift takes its count modulo 32, so
+  // an accented letter shares a bit with another, which only costs a row.
+  const bandLetterMasks = rows.map((_row, depth) =>
+    queryCodes
+      .slice(Math.max(0, depth - 1 - MAX_DISTANCE), depth + MAX_DISTANCE)
+      .reduce((mask, letter) => mask | (1 << letter), 0)
   );
 
   /** Fills the cells within MAX_DISTANCE of the diagonal, and returns the row's minimum. */
@@ -63,12 +72,16 @@ export function findCandidates({ edges, rootNode }: Dawg, query: string): Candid
     return minimum;
   }
 
-  function visitNode(node: number, depth: number, previousLetter: number): void {
+  function visitNode(node: number, depth: number, previousLetter: number, editCount: number): void {
+    // With no edit left, only a letter of the query can continue the path.
+    const letterMask = editCount < MAX_DISTANCE ? ALL_LETTERS_MASK : bandLetterMasks[depth]!;
     for (let edgeIndex = node, edge = 0; !(edge & LAST_EDGE_FLAG); edgeIndex++) {
       edge = edges[edgeIndex]!;
       const charCode = edge & CHAR_CODE_MASK;
+      if (!(letterMask & (1 << charCode))) continue;
       const letter = charCode | LOWERCASE_BIT;
-      if (fillRow(depth, letter, previousLetter) > MAX_DISTANCE) continue;
+      const minimum = fillRow(depth, letter, previousLetter);
+      if (minimum > MAX_DISTANCE) continue;
 
       pathCodes[depth - 1] = charCode;
       const frequencyClass = (edge >>> FREQUENCY_SHIFT) & MAX_FREQUENCY_CLASS;
@@ -79,10 +92,11 @@ export function findCandidates({ edges, rootNode }: Dawg, query: string): Candid
         });
       }
       const targetNode = edge >>> TARGET_SHIFT;
-      if (targetNode !== NO_NODE && depth < maxDepth) visitNode(targetNode, depth + 1, letter);
+      if (targetNode !== NO_NODE && depth < maxDepth)
+        visitNode(targetNode, depth + 1, letter, minimum);
     }
   }
 
-  if (rootNode !== NO_NODE) visitNode(rootNode, 1, 0);
+  if (rootNode !== NO_NODE) visitNode(rootNode, 1, 0, 0);
   return candidates;
 }

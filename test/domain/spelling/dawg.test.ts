@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { findCandidates } from '~/domain/spelling/candidateSearch';
 import { decodeDawg, getFrequencyClass } from '~/domain/spelling/dawg';
