@@ -8,13 +8,20 @@ import { useConfirmDiscard } from './useConfirm';
  * Asks before the screen is left while `hasUnsavedChanges`. Call the returned `allowLeaving`
  * after a save, before navigating away.
  */
-export function useLeaveGuard(hasUnsavedChanges: boolean): { allowLeaving(): void } {
+export function useLeaveGuard(
+  hasUnsavedChanges: boolean,
+  onDiscard?: () => Promise<void>
+): { allowLeaving(): void } {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const isAllowedRef = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (isAllowedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (!isAllowedRef.current) {
+      if (!(await confirmDiscard())) return;
+      await onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
 
   return {

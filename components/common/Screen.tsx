@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
+import { AutosaveBanner } from './AutosaveBanner';
 import { IconButton } from './IconButton';
 
 import { useLocalizer } from '~/hooks/useLocalizer';
@@ -55,6 +56,7 @@ export function Screen({
         </View>
         {actions}
       </View>
+      <AutosaveBanner />
       {children}
     </SafeScreen>
   );
@@ -70,6 +72,7 @@ export function TabScreen({ title, actions, children }: Props): ReactNode {
         </AppText>
         {actions}
       </View>
+      <AutosaveBanner />
       {children}
     </SafeScreen>
   );

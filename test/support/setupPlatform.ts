@@ -16,3 +16,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
+
+// DOM components run in a web view, which Jest lacks.
+jest.mock('~/components/documents/PdfPages', () => require('~/test/fakes/FakePdfPages'));
+jest.mock('~/components/signatures/SignatureCanvas', () =>
+  require('~/test/fakes/FakeSignatureCanvas')
+);

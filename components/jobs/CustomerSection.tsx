@@ -1,0 +1,64 @@
+import { type ReactNode, useState } from 'react';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+
+import { Button } from '~/components/common/Button';
+import { Section } from '~/components/common/Section';
+import { CustomerFormFields } from '~/components/customers/CustomerFormFields';
+import { CustomerPickerSheet } from '~/components/customers/CustomerPickerSheet';
+import { CustomerSuggestions } from '~/components/customers/CustomerSuggestions';
+import type { JobInfo } from '~/domain/jobInfo';
+import { useAction } from '~/hooks/useAction';
+import { useAutosave } from '~/hooks/useAutosave';
+import { useLocalizer } from '~/hooks/useLocalizer';
+import { useRecords } from '~/hooks/useRecords';
+import { useServices } from '~/hooks/useServices';
+import { assignCustomer } from '~/services/jobService';
+import { type Customer, customerFieldsSchema } from '~/types/customer';
+
+type SuggestionProps = { onSelect(customer: Customer): void };
+
+/** Appears once the name has been typed in, and goes away when a saved customer is chosen. */
+function NameSuggestions({ onSelect }: SuggestionProps): ReactNode {
+  const name = useWatch<JobInfo, 'name'>({ name: 'name' });
+  const { dirtyFields } = useFormState<JobInfo>({ name: 'name' });
+  return dirtyFields.name && <CustomerSuggestions name={name} onSelect={onSelect} />;
+}
+
+export function CustomerSection({ jobId }: { jobId: string }): ReactNode {
+  const { t } = useLocalizer();
+  const services = useServices();
+  const autosave = useAutosave();
+  const { getValues, reset } = useFormContext<JobInfo>();
+  const hasCustomers = useRecords(({ customers }) => customers.length > 0);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  const selectCustomer = useAction(async (customer: Customer) => {
+    await autosave.flush();
+    await assignCustomer(services, jobId, customer);
+    reset({ ...getValues(), ...customerFieldsSchema.parse(customer) });
+  });
+
+  return (
+    <Section
+      title={t('jobs.info.customer')}
+      action={
+        hasCustomers && (
+          <Button
+            variant="text"
+            isSmall
+            icon="account-search-outline"
+            label={t('jobs.info.savedCustomer')}
+            onPress={() => setIsPickerOpen(true)}
+          />
+        )
+      }>
+      <CustomerFormFields
+        suggestions={<NameSuggestions onSelect={selectCustomer.run} />}
+        onBlur={autosave.flush}
+      />
+      {isPickerOpen && (
+        <CustomerPickerSheet onSelect={selectCustomer.run} onClose={() => setIsPickerOpen(false)} />
+      )}
+    </Section>
+  );
+}
