@@ -1,7 +1,6 @@
-import { z } from 'zod';
-
 import type { AppServices } from './appServices';
 import type { PickResult } from './device/imagePicker';
+import { clearPendingImport, readPendingImport, runAsPendingImport } from './pendingMedia';
 import { addPhoto, assertPhotoCapacity } from './photoService';
 import { assertFreeSpace } from './storage/freeSpace';
 import { deleteCacheFiles } from './temporaryFiles';
@@ -29,23 +28,6 @@ export type PhotoImportResult = {
 /** A stored photo with its thumbnail, and their cache copies. */
 const PHOTO_BYTE_ESTIMATE = 4_000_000;
 
-// Kept while a picker is open or an import runs, because the system may end the process then.
-const PENDING_IMPORT_KEY = 'media.pendingImport';
-const pendingImportSchema = z.object({ jobId: z.string(), uris: z.array(z.string()) });
-
-async function runAsPendingImport<Result>(
-  { keyValueStorage }: AppServices,
-  pendingImport: z.infer<typeof pendingImportSchema>,
-  operation: () => Promise<Result>
-): Promise<Result> {
-  await keyValueStorage.setItem(PENDING_IMPORT_KEY, JSON.stringify(pendingImport));
-  try {
-    return await operation();
-  } finally {
-    await keyValueStorage.removeItem(PENDING_IMPORT_KEY);
-  }
-}
-
 /** Refuses before the picker opens if the job could not store another photo. */
 export async function pickPhotos(
   services: AppServices,
@@ -56,7 +38,7 @@ export async function pickPhotos(
   const { photos } = await repository.readJobDetails(jobId);
   assertPhotoCapacity(photos);
   await assertFreeSpace(fileSystem, PHOTO_BYTE_ESTIMATE);
-  return runAsPendingImport(services, { jobId, uris: [] }, () =>
+  return runAsPendingImport(services.keyValueStorage, { jobId, uris: [] }, () =>
     source === 'camera'
       ? imagePicker.takePhoto()
       : imagePicker.pickFromLibrary(MAX_PHOTO_COUNT - photos.length)
@@ -92,7 +74,7 @@ export async function importPhotos(
   const result: PhotoImportResult = { totalCount: uris.length, addedCount: 0, unreadableCount: 0 };
   const allowScreenLock = services.screenLock.keepAwake();
   try {
-    await runAsPendingImport(services, { jobId, uris }, async () => {
+    await runAsPendingImport(services.keyValueStorage, { jobId, uris }, async () => {
       for (const [index, uri] of uris.entries()) {
         if (signal?.aborted) break;
         onProgress?.(index);
@@ -118,11 +100,11 @@ export async function importPhotos(
  */
 export async function resumePhotoImport(services: AppServices): Promise<PhotoImportResult | null> {
   const { keyValueStorage, imagePicker, fileSystem } = services;
-  const json = await keyValueStorage.getItem(PENDING_IMPORT_KEY);
-  if (json === null) return null;
-  await keyValueStorage.removeItem(PENDING_IMPORT_KEY);
+  const pendingImport = await readPendingImport(keyValueStorage);
+  if (!pendingImport) return null;
+  await clearPendingImport(keyValueStorage);
 
-  const { jobId, uris } = pendingImportSchema.parse(JSON.parse(json));
+  const { jobId, uris } = pendingImport;
   const remainingUris = await imagePicker.getPendingUris();
   for (const uri of uris) {
     if ((await fileSystem.getFileSize(uri)) !== null) remainingUris.push(uri);

@@ -1,13 +1,9 @@
 import type { AppServices } from './appServices';
 import type { RecordingProgress } from './device/audioRecorder';
 import { commitJobChange } from './jobCommit';
+import { readUnsavedRecordings, removeUnsavedRecording, setUnsavedRecording } from './pendingMedia';
 import { assertFreeSpace } from './storage/freeSpace';
 import { getJobFilePath } from './storage/paths';
-import {
-  readUnsavedRecordings,
-  removeUnsavedRecording,
-  setUnsavedRecording,
-} from './unsavedRecordings';
 
 import { MAX_RECORDING_DURATION_SEC } from '~/constants/media';
 import { getAudioFormat } from '~/domain/audioFormat';
