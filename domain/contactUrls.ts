@@ -2,7 +2,8 @@ import { getPhoneDigits, isValidEmail, isValidPhone } from './contactValidation'
 
 import type { CustomerFields } from '~/types/customer';
 
-export type ContactMethod = 'call' | 'text' | 'email';
+export const CONTACT_METHODS = ['call', 'text', 'email'] as const;
+export type ContactMethod = (typeof CONTACT_METHODS)[number];
 
 const EXTENSION = /(?:ext|x|#)\D*(\d{1,6})\s*$/i;
 

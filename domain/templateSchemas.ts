@@ -16,7 +16,7 @@ export const templateInputSchema = z.object({
     .array(lineItemFieldsSchema)
     .max(
       MAX_LINE_ITEM_COUNT,
-      encodeMessage('templates.errors.tooManyItems', { limit: MAX_LINE_ITEM_COUNT })
+      encodeMessage('pricing.errors.tooManyItems', { limit: MAX_LINE_ITEM_COUNT })
     ),
 });
 export type TemplateInput = z.infer<typeof templateInputSchema>;

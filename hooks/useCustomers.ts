@@ -14,7 +14,7 @@ const MAX_SUGGESTION_COUNT = 3;
 const customerSearchIndex = createSearchIndex<Customer>(getCustomerSearchFields);
 const nameSearchIndex = createSearchIndex<Customer>(({ name }) => [name]);
 
-export function useCustomer(customerId: string): Customer | undefined {
+export function useCustomer(customerId: string | undefined): Customer | undefined {
   return useRecords(({ customers }) => customers.find(({ id }) => id === customerId));
 }
 

@@ -14,7 +14,7 @@ function readParagraphs(path: string): string {
     .split(/\n\s*\n/)
     .map((paragraph) =>
       paragraph
-        .replace(/[-=]{8,}/g, '')
+        .replace(/[-=*]{8,}/g, '')
         .replace(/\s+/g, ' ')
         .trim()
     )
@@ -22,10 +22,14 @@ function readParagraphs(path: string): string {
     .join('\n\n');
 }
 
+/** In reverse name order, so that the credits of a NOTICE precede the LICENSE. */
 function readNoticeFiles(directory: string): string {
   return readdirSync(directory, { withFileTypes: true })
     .filter((entry) => entry.isFile() && NOTICE_FILE_NAME.test(entry.name))
-    .map((entry) => readParagraphs(join(directory, entry.name)))
+    .map((entry) => join(directory, entry.name))
+    .sort()
+    .reverse()
+    .map(readParagraphs)
     .join('\n\n');
 }
 
@@ -45,6 +49,11 @@ function readPackageNotices(): Notice[] {
 
 const notices: Notice[] = [
   { name: 'Inter', license: 'OFL-1.1', text: readNoticeFiles('assets/fonts') },
+  {
+    name: 'Spanish spelling dictionary',
+    license: 'MPL-2.0 AND ODC-By-1.0',
+    text: readNoticeFiles('assets/spelling'),
+  },
   ...readPackageNotices(),
 ];
 
