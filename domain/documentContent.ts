@@ -32,7 +32,6 @@ export type DocumentContent = {
   profile: BusinessProfile;
   job: Job;
   lineItems: LineItem[];
-  /** Oldest first. */
   payments: JobPayment[];
   totals: JobTotals;
   /** The latest report draft, or the notes if the owner chose to include them. */
@@ -92,9 +91,7 @@ export function createDocumentContent(
     profile,
     job: details.job,
     lineItems: details.lineItems,
-    payments: [...details.payments].sort((first, second) =>
-      first.paidOn.localeCompare(second.paidOn)
-    ),
+    payments: details.payments,
     totals: calculateJobTotals(details),
     reportText: kind === 'report' ? getReportText(details) : '',
     photos: kind === 'report' ? details.photos.filter((photo) => photo.includeInReport) : [],

@@ -1,5 +1,6 @@
 import type { AppServices } from './appServices';
 import type { PageLayout } from './device/printer';
+import { findStoredFileUri } from './storedFiles';
 import { createTemporaryUri, deleteCacheFiles } from './temporaryFiles';
 
 import type { DocumentContent } from '~/domain/documentContent';
@@ -44,11 +45,6 @@ type ImageSources = Map<string, string>;
 async function readDataUri(services: PrintServices, uri: string): Promise<string> {
   const mimeType = uri.endsWith('.png') ? 'image/png' : 'image/jpeg';
   return `data:${mimeType};base64,${await services.fileSystem.readBase64(uri)}`;
-}
-
-async function findStoredFileUri(services: PrintServices, path: string): Promise<string | null> {
-  const uri = services.repository.getFileUri(path);
-  return (await services.fileSystem.getFileSize(uri)) === null ? null : uri;
 }
 
 async function readLogoAndSignature(

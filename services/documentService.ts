@@ -2,6 +2,7 @@ import type { AppServices } from './appServices';
 import { printDocument, type PrintControls, type PrintServices } from './documentPrintService';
 import { commitJobChange } from './jobCommit';
 import { getJobFilePath } from './storage/paths';
+import { findStoredFileUri } from './storedFiles';
 import { deleteCacheFiles } from './temporaryFiles';
 
 import {
@@ -121,13 +122,14 @@ export async function saveDocument(
     documentContentHash: contentHash,
   };
 
-  const savedDetails = await commitJobChange(services, job.id, (details, records) => {
+  const savedDetails = await commitJobChange(services, job.id, async (details, records) => {
     const profile = requireProfile(records);
     const currentContent = createDocumentContent(details, profile, content, issueDate);
     if (hashDocument({ ...currentContent, localizer: content.localizer }) !== contentHash) {
       throw new OutdatedPreviewError(content);
     }
-    if (findSavedDocument(details, preview)) return {};
+    const savedDocument = findSavedDocument(details, preview);
+    if (savedDocument && (await findStoredFileUri(services, savedDocument.filePath))) return {};
 
     const takesNumber = kind !== 'report' && !findLatestDocument(details.documents, kind);
     return {

@@ -1,5 +1,6 @@
 import type { AppServices } from './appServices';
 import type { SharedFile } from './device/shareSheet';
+import { findStoredFileUri } from './storedFiles';
 import { createTemporaryUri } from './temporaryFiles';
 
 import { UserError } from '~/utils/userError';
@@ -17,11 +18,11 @@ export async function shareStoredFiles(
   services: ShareServices,
   files: StoredFile[]
 ): Promise<void> {
-  const { repository, fileSystem, shareSheet } = services;
+  const { fileSystem, shareSheet } = services;
   const copies: SharedFile[] = [];
   for (const { path, fileName, mimeType } of files) {
-    const sourceUri = repository.getFileUri(path);
-    if ((await fileSystem.getFileSize(sourceUri)) === null) {
+    const sourceUri = await findStoredFileUri(services, path);
+    if (!sourceUri) {
       throw new UserError(`No file to share at ${path}`, 'documents.errors.fileMissing', {
         fileName,
       });
