@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { TemplateFormScreen } from '~/components/templates/TemplateFormScreen';
+
+export default function AddTemplateRoute(): ReactNode {
+  return <TemplateFormScreen />;
+}
