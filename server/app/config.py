@@ -13,6 +13,7 @@ from pydantic import (
     model_validator,
 )
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+from sqlalchemy import make_url
 
 # The app abandons a request after 20 seconds; the remaining 2 are for the database.
 MAX_LLM_TIMEOUT_SECONDS = 18
@@ -27,6 +28,16 @@ class DatabaseSettings(BaseSettings):
 
     database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)
     database_timeout_seconds: PositiveFloat = 2
+
+    @field_validator("database_url")
+    @classmethod
+    def reject_unparsable_url(cls, database_url: str) -> str:
+        try:
+            make_url(database_url)
+        except ValueError:
+            # The original message can quote part of the password.
+            raise ValueError("expected postgresql://user:password@host:port/name") from None
+        return database_url
 
 
 class Settings(DatabaseSettings):

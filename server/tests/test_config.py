@@ -9,6 +9,7 @@ from app.config import Settings
     [
         ({"rate_limit_secret": "changeme"}, "rate_limit_secret"),
         ({"database_url": "sqlite:///faena.db"}, "database_url"),
+        ({"database_url": "postgresql://faena:secret/faena"}, "expected postgresql://"),
         ({"llm_base_url": "https://llm.example.com/v1"}, "LLM_MODEL is required"),
         ({"llm_timeout_seconds": 19}, "llm_timeout_seconds"),
         ({"trusted_proxies": "*"}, "trusted_proxies"),
