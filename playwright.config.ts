@@ -28,7 +28,11 @@ export default defineConfig({
     permissions: ['microphone'],
     launchOptions: {
       executablePath: findChromiumPath(),
-      args: ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'],
+      args: [
+        '--disable-gpu',
+        '--use-fake-device-for-media-stream',
+        '--use-fake-ui-for-media-stream',
+      ],
     },
   },
   webServer: {

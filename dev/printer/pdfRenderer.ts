@@ -1,4 +1,5 @@
-import { type Browser, chromium } from '@playwright/test';
+import { chromium, type Page } from '@playwright/test';
+import pLimit from 'p-limit';
 
 import { findChromiumPath } from './chromiumPath';
 
@@ -6,21 +7,21 @@ import type { PageLayout } from '~/services/device/printer';
 
 const POINTS_PER_INCH = 72;
 
-let runningBrowser: Promise<Browser> | undefined;
+// Every document prints on one page, because starting a renderer takes longer than printing.
+const enqueue = pLimit(1);
+let sharedPage: Page | undefined;
 
-/** Launches Chromium on first use, and again after it has failed to start or has exited. */
-async function getBrowser(): Promise<Browser> {
-  // The signals keep their default effect, which ends this process and Chromium with it.
-  runningBrowser ??= chromium.launch({ executablePath: findChromiumPath(), handleSIGTERM: false });
-  try {
-    const browser = await runningBrowser;
-    if (browser.isConnected()) return browser;
-  } catch (error) {
-    runningBrowser = undefined;
-    throw error;
-  }
-  runningBrowser = undefined;
-  return getBrowser();
+async function launchPage(): Promise<Page> {
+  const browser = await chromium.launch({
+    executablePath: findChromiumPath(),
+    args: ['--disable-gpu'],
+    // SIGTERM keeps its default effect, which ends this process and Chromium with it.
+    handleSIGTERM: false,
+  });
+  const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
+  page.on('crash', () => void browser.close());
+  await page.route('**/*', (route) => route.abort());
+  return page;
 }
 
 function toInches(points: number): string {
@@ -28,19 +29,15 @@ function toInches(points: number): string {
 }
 
 /** Renders with scripts and the network off, so `html` can load data URIs only. */
-export async function renderPdf(html: string, pageLayout: PageLayout): Promise<Buffer> {
-  const browser = await getBrowser();
-  const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
-  try {
-    await page.route('**/*', (route) => route.abort());
-    await page.setContent(html);
+export function renderPdf(html: string, pageLayout: PageLayout): Promise<Buffer> {
+  return enqueue(async () => {
+    if (!sharedPage || sharedPage.isClosed()) sharedPage = await launchPage();
+    await sharedPage.setContent(html);
     const margin = toInches(pageLayout.margin);
-    return await page.pdf({
+    return sharedPage.pdf({
       width: toInches(pageLayout.width),
       height: toInches(pageLayout.height),
       margin: { top: margin, right: margin, bottom: margin, left: margin },
     });
-  } finally {
-    await page.close();
-  }
+  });
 }

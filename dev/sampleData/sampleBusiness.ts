@@ -3,9 +3,13 @@ import { subDays } from 'date-fns/subDays';
 import { BLANK_JOB_FIELDS } from './blankJob';
 import { SAMPLE_CUSTOMERS } from './sampleCustomers';
 import { SAMPLE_JOBS, type SampleJob } from './sampleJobs';
+import { addSampleAudioClip, addSampleLogo, addSamplePhotos } from './sampleMedia';
 import { createStatusEvents } from './statusEvents';
 
+import { addPriceEntry } from '~/domain/priceHistory';
 import type { AppServices } from '~/services/appServices';
+import { previewDocument, saveDocument } from '~/services/documentService';
+import { addStarterTemplates } from '~/services/templateService';
 import { EMPTY_CUSTOMER_FIELDS } from '~/types/customer';
 import type { Job } from '~/types/job';
 import { EMPTY_JOB_STORES, type JobDetails } from '~/types/jobDetails';
@@ -48,12 +52,26 @@ function createJobDetails(
 async function addSampleJob(services: AppServices, sampleJob: SampleJob): Promise<void> {
   const creationTime = subDays(services.getCurrentTime(), sampleJob.ageInDays);
   const pastServices = { ...services, getCurrentTime: () => creationTime };
-  await services.repository.commit(() => ({
-    jobDetails: createJobDetails(pastServices, sampleJob),
+  const jobDetails = createJobDetails(pastServices, sampleJob);
+  const { job, lineItems } = jobDetails;
+  await services.repository.commit(({ records }) => ({
+    jobDetails,
+    priceHistory: lineItems.reduce(
+      (history, item) => addPriceEntry(history, item, job.currency),
+      records.priceHistory
+    ),
   }));
+  if (sampleJob.hasMedia) {
+    await addSamplePhotos(pastServices, job.id);
+    await addSampleAudioClip(pastServices, job.id);
+  }
+  for (const kind of sampleJob.documentKinds ?? []) {
+    const preview = await previewDocument(pastServices, job.id, { kind, language: 'en' });
+    await saveDocument(pastServices, preview);
+  }
 }
 
-/** Adds a plumber's customers and jobs, dated relative to the current time. */
+/** Adds a plumber's logo, templates, customers and jobs, dated relative to the current time. */
 export async function addSampleBusiness(services: AppServices): Promise<void> {
   const createdAt = subDays(services.getCurrentTime(), 90).toISOString();
   const customers = Object.entries(SAMPLE_CUSTOMERS).map(([id, fields]) => ({
@@ -64,5 +82,7 @@ export async function addSampleBusiness(services: AppServices): Promise<void> {
   await services.repository.commit(({ records }) => ({
     customers: [...records.customers, ...customers],
   }));
+  await addSampleLogo(services);
+  await addStarterTemplates(services, 'en');
   for (const sampleJob of SAMPLE_JOBS) await addSampleJob(services, sampleJob);
 }
