@@ -1,5 +1,6 @@
 import type { AppServices } from './appServices';
 import { assertJobUnlocked, commitJobChange } from './jobCommit';
+import { hasPendingMedia } from './pendingMedia';
 
 import { resolveCustomer } from '~/domain/customerMatching';
 import { isBlankDraft } from '~/domain/draftJob';
@@ -99,7 +100,12 @@ export async function deleteJob({ repository }: JobServices, jobId: string): Pro
   await repository.commit(() => ({ deletedJobId: jobId }));
 }
 
-export async function discardJobIfBlank({ repository }: JobServices, jobId: string): Promise<void> {
+/** A draft is kept while its first photo or recording is still on its way. */
+export async function discardJobIfBlank(
+  { repository, keyValueStorage }: Pick<AppServices, 'repository' | 'keyValueStorage'>,
+  jobId: string
+): Promise<void> {
+  if (await hasPendingMedia(keyValueStorage, jobId)) return;
   await repository.commit(async ({ records, readJobDetails }) => {
     const isStored = records.jobs.some(({ id }) => id === jobId);
     return isStored && isBlankDraft(await readJobDetails(jobId)) ? { deletedJobId: jobId } : {};

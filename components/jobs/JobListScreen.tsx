@@ -14,6 +14,7 @@ import { TabScreen } from '~/components/common/Screen';
 import { SearchField } from '~/components/common/SearchField';
 import { SegmentedControl } from '~/components/common/SegmentedControl';
 import { SkeletonCards } from '~/components/common/SkeletonCards';
+import { ReceivablesCard } from '~/components/payments/ReceivablesCard';
 import { GUTTER } from '~/constants/theme';
 import { useJobSearch } from '~/hooks/useJobSearch';
 import { useJobSegments } from '~/hooks/useJobSegments';
@@ -112,6 +113,7 @@ export function JobListScreen(): ReactNode {
         ListEmptyComponent={<>{renderEmptyState()}</>}
         ListHeaderComponent={
           <View className="gap-3">
+            <ReceivablesCard />
             <SegmentedControl
               label={t('jobs.segments.label')}
               segments={jobStatusSchema.options.map((value) => ({

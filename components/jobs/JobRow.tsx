@@ -7,6 +7,7 @@ import { JobStatusBadge } from './JobStatusBadge';
 import { AppText } from '~/components/common/AppText';
 import { Badge } from '~/components/common/Badge';
 import { Touchable } from '~/components/common/Touchable';
+import { PaymentBadge } from '~/components/payments/PaymentBadge';
 import { findUnmetRequirements, getJobInfo } from '~/domain/jobInfo';
 import { getJobListDate } from '~/domain/jobList';
 import { getJobPaymentStatus } from '~/domain/jobSummary';

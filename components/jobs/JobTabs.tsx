@@ -8,13 +8,14 @@ import { NotesTab } from './NotesTab';
 
 import { DocumentsTab } from '~/components/documents/DocumentsTab';
 import { MediaTab } from '~/components/media/MediaTab';
+import { PricingTab } from '~/components/pricing/PricingTab';
 import { useAutosave } from '~/hooks/useAutosave';
 
 const TAB_COMPONENTS: Record<JobTab, ComponentType<{ jobId: string }>> = {
   info: memo(InfoTab),
   notes: memo(NotesTab),
   media: memo(MediaTab),
-  pricing: memo(InfoTab),
+  pricing: memo(PricingTab),
   documents: memo(DocumentsTab),
 };
 
