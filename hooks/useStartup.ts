@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import { useAppInstance } from './appInstance';
+import { useAppStateChange } from './useAppStateChange';
 import { useReloadApp } from './useReloadApp';
 
 import { clearTemporaryFiles } from '~/services/temporaryFiles';
@@ -36,12 +36,9 @@ export function useStartup(): StartupState & { retry(): void } {
     return unsubscribe;
   }, [services, recordStore, interfaceStore, start]);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState !== 'active') void autosaveQueue.flush();
-    });
-    return () => subscription.remove();
-  }, [autosaveQueue]);
+  useAppStateChange((appState) => {
+    if (appState !== 'active') void autosaveQueue.flush();
+  });
 
   return { ...state, retry: start };
 }

@@ -16,7 +16,7 @@ export function Section({ title, action, isQuiet, children }: Props): ReactNode 
   return (
     <View className={isQuiet ? 'gap-2' : ''}>
       <View
-        className={`flex-row flex-wrap items-center justify-between gap-x-3 ${isQuiet ? '' : 'min-h-12'}`}>
+        className={`flex-row flex-wrap content-center items-center justify-between gap-x-3 ${isQuiet ? '' : 'min-h-12'}`}>
         <AppText
           role="heading"
           variant={isQuiet ? 'label' : 'heading'}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { StatusAction } from './StatusAction';
 
@@ -31,21 +31,22 @@ type Props = {
 export function InfoFooter({ jobId, control, onJumpToField }: Props): ReactNode {
   const { t } = useLocalizer();
   const requirements = useWatch({ control, compute: findUnmetRequirements });
+  // The line has room for two links; a longer list ends in a count that jumps to the next field.
+  const namedCount = requirements.length > 2 ? 1 : 2;
 
   return (
     <View>
       {requirements.length > 0 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          className="-mx-5 -mt-3"
-          contentContainerClassName="items-center gap-1 px-5">
+        <View className="-mt-3 flex-row flex-wrap items-center gap-x-1.5">
           <AppText variant="label" color="textMuted">
             {t('jobs.info.stillNeeded')}
           </AppText>
-          {requirements.map((requirement, index) => {
+          {requirements.slice(0, namedCount + 1).map((requirement, index, links) => {
             const field = t(REQUIREMENT_LABEL_KEYS[requirement]);
+            const text =
+              index < namedCount
+                ? field
+                : t('jobs.info.more', { number: requirements.length - namedCount });
             return (
               <Touchable
                 key={requirement}
@@ -53,12 +54,12 @@ export function InfoFooter({ jobId, control, onJumpToField }: Props): ReactNode 
                 onPress={() => onJumpToField(requirement)}
                 className="items-center justify-center">
                 <AppText variant="labelStrong" color="accentText">
-                  {index < requirements.length - 1 ? `${field},` : field}
+                  {index < links.length - 1 ? `${text},` : text}
                 </AppText>
               </Touchable>
             );
           })}
-        </ScrollView>
+        </View>
       )}
       <StatusAction jobId={jobId} disabled={requirements.length > 0} />
     </View>

@@ -48,7 +48,7 @@ export function NotesTab({ jobId }: { jobId: string }): ReactNode {
         control={control}
         name="notes"
         label={t('common.jobFields.notes')}
-        placeholder={isLocked ? undefined : t('jobs.notes.placeholder')}
+        placeholder={t(isLocked ? 'jobs.notes.empty' : 'jobs.notes.placeholder')}
         hint={isLocked ? undefined : t('jobs.notes.hint')}
         minLineCount={9}
         disabled={isLocked}

@@ -27,6 +27,11 @@ export async function press(name: string | RegExp, role = 'button'): Promise<voi
 
 /** Replaces a field's text and leaves the focus in it. */
 export async function typeText(label: string | RegExp, text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  const elements = await screen.findAllByLabelText(label);
+  // A tab or a button can have the same label as the field.
+  fireEvent.changeText(
+    elements.find(({ type }) => type === 'TextInput'),
+    text
+  );
   await advanceTime();
 }
