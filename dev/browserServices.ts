@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { browserAssistant } from './standIns/browserAssistant';
 import { createBrowserAudioPlayer } from './standIns/browserAudioPlayer';
 import { createBrowserAudioRecorder } from './standIns/browserAudioRecorder';
 import { browserDatePicker } from './standIns/browserDatePicker';
@@ -42,6 +43,7 @@ export function createBrowserServices(fileSystem: FileSystem): AppServices {
     assetReader: browserAssetReader,
     linking: browserLinking,
     network: browserNetwork,
+    assistant: browserAssistant,
     haptics: fakeHaptics,
     screenLock: fakeScreenLock,
     deviceLocale: getNativeDeviceLocale(),

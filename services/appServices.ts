@@ -1,3 +1,4 @@
+import type { AssistantClient } from './assistant/assistantClient';
 import type { AssetReader } from './device/assetReader';
 import type { AudioPlayer } from './device/audioPlayer';
 import type { AudioRecorder } from './device/audioRecorder';
@@ -32,6 +33,7 @@ export type AppServices = {
   assetReader: AssetReader;
   linking: Linking;
   network: Network;
+  assistant: AssistantClient;
   haptics: Haptics;
   screenLock: ScreenLock;
   deviceLocale: DeviceLocale;

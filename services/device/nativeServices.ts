@@ -17,7 +17,9 @@ import { createNativePrinter } from './nativePrinter';
 import { createNativeScreenLock } from './nativeScreenLock';
 import { createNativeShareSheet } from './nativeShareSheet';
 
+import { getApiUrl } from '~/config/apiUrl';
 import type { AppServices } from '~/services/appServices';
+import { createHttpAssistantClient } from '~/services/assistant/httpAssistantClient';
 import { createJsonFileRepository } from '~/services/storage/jsonFileRepository';
 
 export function createNativeServices(): AppServices {
@@ -41,6 +43,7 @@ export function createNativeServices(): AppServices {
     assetReader: createNativeAssetReader(),
     linking: createNativeLinking(),
     network: createNativeNetwork(),
+    assistant: createHttpAssistantClient(getApiUrl()),
     haptics: createNativeHaptics(),
     screenLock: createNativeScreenLock(),
     deviceLocale: getNativeDeviceLocale(),

@@ -17,6 +17,7 @@ import { createFakeShareSheet } from './fakeShareSheet';
 import { createInMemoryRepository, type RepositorySeed } from './inMemoryRepository';
 import { createMemoryFileSystem, type MemoryFileSystem } from './memoryFileSystem';
 
+import { createFakeAssistant } from '~/dev/fakeAssistant';
 import type { AppServices } from '~/services/appServices';
 import type { DeviceLocale } from '~/services/device/deviceLocale';
 import { createJsonFileRepository } from '~/services/storage/jsonFileRepository';
@@ -49,6 +50,7 @@ function createFakes(fileSystem: MemoryFileSystem, seed?: RepositorySeed) {
     assetReader: createFakeAssetReader(),
     linking: createFakeLinking(),
     network: createFakeNetwork(),
+    assistant: createFakeAssistant(),
     haptics: createFakeHaptics(),
     screenLock: createFakeScreenLock(),
     deviceLocale: DEVICE_LOCALE,
