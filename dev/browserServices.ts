@@ -7,13 +7,13 @@ import { browserDatePicker } from './standIns/browserDatePicker';
 import {
   browserAssetReader,
   browserLinking,
-  browserNetwork,
   createBrowserFilePicker,
   fakeHaptics,
   fakeScreenLock,
 } from './standIns/browserDevices';
 import { createBrowserImagePicker } from './standIns/browserImagePicker';
 import { createBrowserImageProcessor } from './standIns/browserImageProcessor';
+import { browserNetwork } from './standIns/browserNetwork';
 import { createBrowserPrinter } from './standIns/browserPrinter';
 import { browserShareSheet } from './standIns/browserShareSheet';
 

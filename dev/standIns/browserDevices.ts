@@ -3,13 +3,11 @@ import { Asset } from 'expo-asset';
 
 import { type BlobFileServices, writeCacheBlob } from '~/dev/blobFiles';
 import { chooseFiles } from '~/dev/chooseFiles';
-import { getDevSettings } from '~/dev/devSettings';
 import { showSystemDialog } from '~/dev/panel/SystemDialog';
 import type { AssetReader } from '~/services/device/assetReader';
 import type { FilePicker } from '~/services/device/filePicker';
 import type { Haptics } from '~/services/device/haptics';
 import type { Linking } from '~/services/device/linking';
-import type { Network } from '~/services/device/network';
 import type { ScreenLock } from '~/services/device/screenLock';
 
 export function createBrowserFilePicker(services: BlobFileServices): FilePicker {
@@ -37,10 +35,6 @@ export const browserLinking: Linking = {
       title: 'System settings',
       text: 'In the browser, the dev panel holds the permissions.',
     }),
-};
-
-export const browserNetwork: Network = {
-  isConnected: async () => navigator.onLine && !getDevSettings().isOffline,
 };
 
 export const fakeHaptics: Haptics = { playSuccess() {}, playSelection() {} };

@@ -5,7 +5,7 @@ import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
-import { getNetworkStateAsync } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { Platform } from 'react-native';
 
 import { createNativeAssetReader } from '~/services/device/nativeAssetReader';
@@ -32,7 +32,10 @@ jest.mock('expo-keep-awake', () => ({
 }));
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
-jest.mock('expo-network', () => ({ getNetworkStateAsync: jest.fn() }));
+jest.mock('expo-network', () => ({
+  addNetworkStateListener: jest.fn(),
+  getNetworkStateAsync: jest.fn(),
+}));
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -68,6 +71,15 @@ describe('network', () => {
     jest.mocked(getNetworkStateAsync).mockResolvedValue(state);
 
     expect(await createNativeNetwork().isConnected()).toBe(expected);
+  });
+
+  test('tells a listener that the connection is lost', () => {
+    const listener = jest.fn();
+    createNativeNetwork().addListener(listener);
+
+    jest.mocked(addNetworkStateListener).mock.lastCall[0]({ isConnected: false });
+
+    expect(listener).toHaveBeenCalledWith(false);
   });
 });
 

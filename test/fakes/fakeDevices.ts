@@ -52,9 +52,18 @@ export function createFakeLinking() {
 }
 
 export function createFakeNetwork() {
+  let isConnected = true;
+  const listeners = new Set<(isConnected: boolean) => void>();
   const network = {
-    isOffline: false,
-    isConnected: async (): Promise<boolean> => !network.isOffline,
+    isConnected: async () => isConnected,
+    addListener(listener: (isConnected: boolean) => void) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    setOffline(isOffline: boolean) {
+      isConnected = !isOffline;
+      listeners.forEach((listener) => listener(isConnected));
+    },
   };
   return network satisfies Network;
 }
