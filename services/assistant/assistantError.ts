@@ -31,3 +31,7 @@ export function createRateLimitError(retryAfterSeconds: number): AssistantError 
     ? new AssistantError('rateLimitedMinutes', message, { count: minuteCount })
     : new AssistantError('rateLimitedHours', message, { count: Math.ceil(minuteCount / 60) });
 }
+
+export function toAssistantError(error: unknown): AssistantError {
+  return error instanceof AssistantError ? error : new AssistantError('failed', String(error));
+}

@@ -1,0 +1,51 @@
+import type { AppServices } from './appServices';
+import { commitJobChange } from './jobCommit';
+
+import { parseInput } from '~/domain/fieldSchemas';
+import { type WritingDraftInput, writingDraftInputSchema } from '~/domain/writingDrafts';
+import type { WritingDraft } from '~/types/writingDraft';
+
+type WritingDraftServices = Pick<AppServices, 'repository' | 'createId' | 'getCurrentTime'>;
+
+// Completing a job does not lock its drafts: the report is often written afterwards.
+async function commitWritingDrafts(
+  services: WritingDraftServices,
+  jobId: string,
+  updateDrafts: (drafts: WritingDraft[]) => WritingDraft[]
+): Promise<void> {
+  await commitJobChange(services, jobId, ({ writingDrafts }) => ({
+    stores: { writingDrafts: updateDrafts(writingDrafts) },
+  }));
+}
+
+export async function addWritingDraft(
+  services: WritingDraftServices,
+  jobId: string,
+  input: WritingDraftInput
+): Promise<void> {
+  const draft: WritingDraft = {
+    ...parseInput(writingDraftInputSchema, input),
+    id: services.createId(),
+    jobId,
+    createdAt: services.getCurrentTime().toISOString(),
+  };
+  await commitWritingDrafts(services, jobId, (drafts) => [...drafts, draft]);
+}
+
+export async function updateWritingDraft(
+  services: WritingDraftServices,
+  { id, jobId }: WritingDraft,
+  input: WritingDraftInput
+): Promise<void> {
+  const changes = parseInput(writingDraftInputSchema, input);
+  await commitWritingDrafts(services, jobId, (drafts) =>
+    drafts.map((draft) => (draft.id === id ? { ...draft, ...changes } : draft))
+  );
+}
+
+export async function deleteWritingDraft(
+  services: WritingDraftServices,
+  { id, jobId }: WritingDraft
+): Promise<void> {
+  await commitWritingDrafts(services, jobId, (drafts) => drafts.filter((draft) => draft.id !== id));
+}
