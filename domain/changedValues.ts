@@ -8,12 +8,13 @@ type Value = { text: string; key: string; unit?: string };
 /** Spellings of each unit. A figure with any other unit matches on its number alone. */
 const UNIT_SPELLINGS = [
   ...['$', '€', '£', '%', 'mA', 'A', 'V', 'W', 'kW', 'Ω', 'kΩ', 'MΩ'].map((unit) => [unit]),
-  ...['m', 'cm', 'mm', 'kg', 'lb', 'gal', 'L', 'BTU', 'bar'].map((unit) => [unit]),
+  ...['m', 'cm', 'mm', 'kg', 'lb', 'gal', 'L', 'BTU', 'bar', 'ton'].map((unit) => [unit]),
   ['"', '”', '″'],
   ['ft', "'", '’', '′'],
   ['mm²', 'mm2'],
   ['m²', 'm2'],
   ['psi', 'PSI'],
+  ['h', 'hr', 'hrs'],
   ['°F', 'ºF', 'F'],
   ['°C', 'ºC'],
   // The micro sign and the Greek letter mu look the same.
@@ -56,7 +57,8 @@ function normalizeDecimal(text: string): string {
   const separatorIndex = Math.max(text.lastIndexOf('.'), text.lastIndexOf(','));
   const wholeLength = isWholeNumber || separatorIndex < 0 ? text.length : separatorIndex;
   const wholeDigits = text.slice(0, wholeLength).replace(/\D/g, '').replace(/^0+/, '');
-  const fractionDigits = text.slice(wholeLength + 1).replace(/0+$/, '');
+  // The lookbehind keeps the search linear on a long run of zeros.
+  const fractionDigits = text.slice(wholeLength + 1).replace(/(?<!0)0+$/, '');
   return `${wholeDigits}.${fractionDigits}`;
 }
 

@@ -2,8 +2,11 @@ import { type ReactNode, useState } from 'react';
 
 import { AssistantSheet } from './AssistantSheet';
 
+import { AppText } from '~/components/common/AppText';
 import { Button } from '~/components/common/Button';
+import { useIsOffline } from '~/hooks/useIsOffline';
 import { useLocalizer } from '~/hooks/useLocalizer';
+import { usePreference } from '~/hooks/usePreferences';
 
 type Props = {
   jobId: string;
@@ -13,14 +16,21 @@ type Props = {
 
 export function AssistantButton({ jobId, getText }: Props): ReactNode {
   const { t, language } = useLocalizer();
+  const isEnabled = usePreference('assistantEnabled');
+  const isOfflineShown = useIsOffline() && isEnabled;
   const [sourceText, setSourceText] = useState<string | null>(null);
   return (
     <>
       <Button
-        icon="creation-outline"
+        icon={isOfflineShown ? 'wifi-off' : 'creation-outline'}
         label={t('assistant.title')}
         onPress={() => setSourceText(getText())}
       />
+      {isOfflineShown && (
+        <AppText variant="caption" color="textMuted" className="pt-1 text-center">
+          {t('assistant.errors.offline.title')}
+        </AppText>
+      )}
       {sourceText !== null && (
         <AssistantSheet
           jobId={jobId}
