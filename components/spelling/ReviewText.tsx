@@ -42,7 +42,9 @@ export function ReviewText({
     const { start, end } = blocks[index]!;
     // Aligning the same fraction of block and viewport shows the word even in a taller block.
     const viewPosition = (unknownWords[selectedIndex]!.start - start) / (end - start);
-    void listRef.current?.scrollToIndex({ index, viewPosition, animated: true });
+    // Keeps a word at either end of its block one line away from the viewport's edge.
+    const viewOffset = (2 * viewPosition - 1) * LINE_HEIGHT;
+    void listRef.current?.scrollToIndex({ index, viewPosition, viewOffset, animated: true });
   }, [blocks, unknownWords, selectedIndex]);
 
   function renderSpan({ text, wordIndex, isReplaced }: Span): ReactNode {

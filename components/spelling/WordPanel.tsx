@@ -60,7 +60,7 @@ export function WordPanel({
             variant={index === 0 ? 'primary' : 'secondary'}
             label={replacement}
             accessibilityLabel={t('spelling.replaceWith', { word: replacement })}
-            className="max-w-full grow"
+            className={index === 0 ? 'w-full' : 'max-w-full grow'}
             onPress={() => onDecide({ type: 'replace', wordIndex, replacement })}
           />
         ))}
