@@ -22,11 +22,11 @@ type Commit = z.infer<typeof commitSchema>;
 export type WrittenFile = { path: string; text: string } | { path: string; sourceUri: string };
 export type FileChange = { writtenFiles: WrittenFile[]; deletedPaths: string[] };
 
-function getStagedPath(name: number | string): string {
+export function getStagedPath(name: number | string): string {
   return `${STAGING_DIRECTORY}/${name}.tmp`;
 }
 
-async function stageFile(
+export async function stageFile(
   { fileSystem, getUri }: DataDirectory,
   file: WrittenFile,
   stagedPath: string
@@ -107,9 +107,7 @@ export async function commitFiles(
     await stageFile(directory, { path: COMMIT_PATH, text: JSON.stringify(commit) }, stagedPath);
     await fileSystem.moveFile(getUri(stagedPath), getUri(COMMIT_PATH));
   } catch (error) {
-    await throwWriteError(fileSystem, error).finally(() =>
-      Promise.allSettled([deleteStagedFiles(directory)])
-    );
+    await throwWriteError(fileSystem, error, getUri(STAGING_DIRECTORY));
   }
   // The change is now permanent, and reporting a failure would invite a retry that duplicates
   // it. The next operation finishes whatever fails here.

@@ -38,8 +38,20 @@ export async function assertSpaceForChange(
   }
 }
 
-/** A full disk has no error code, so a failed write is attributed to it when space is low. */
-export async function throwWriteError(fileSystem: FileSystem, error: unknown): Promise<never> {
-  await assertAvailableBytes(fileSystem, EDIT_RESERVE_BYTE_COUNT);
-  throw error;
+/**
+ * Deletes the partial output of a failed write, and rethrows. A full disk has no error code, so
+ * the failure is attributed to it when space is low.
+ */
+export async function throwWriteError(
+  fileSystem: FileSystem,
+  error: unknown,
+  partialOutputUri: string
+): Promise<never> {
+  try {
+    if (!(error instanceof UserError))
+      await assertAvailableBytes(fileSystem, EDIT_RESERVE_BYTE_COUNT);
+    throw error;
+  } finally {
+    await Promise.allSettled([fileSystem.delete(partialOutputUri)]);
+  }
 }

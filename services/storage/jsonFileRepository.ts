@@ -1,6 +1,7 @@
 import { addJobSummary, replaceJob } from './applyChange';
 import { createFileChange, getMonthJobs } from './createFileChange';
 import { type DataDirectory, getDataDirectory } from './dataDirectory';
+import { commitDataReplacement, finishDataReplacement } from './dataReplacement';
 import { commitFiles, deleteStagedFiles, finishPendingCommit } from './fileCommit';
 import { assertSpaceForChange } from './freeSpace';
 import { assertSupportedFormat, migrateData } from './migrations';
@@ -25,12 +26,14 @@ function commitRecoveredStores(
 /** Stores the records as JSON files under `<documents>/data/`; see docs/storage-format.md. */
 export function createJsonFileRepository({
   fileSystem,
+  keyValueStorage,
   getCurrentTime,
 }: Pick<AppServices, 'fileSystem' | 'keyValueStorage' | 'getCurrentTime'>): Repository {
   const directory = getDataDirectory(fileSystem);
 
   return createQueuedRepository({
     async load() {
+      await finishDataReplacement({ fileSystem, keyValueStorage });
       await assertSupportedFormat(directory);
       await finishPendingCommit(directory);
       await deleteStagedFiles(directory);
@@ -64,6 +67,7 @@ export function createJsonFileRepository({
       await commitFiles(directory, fileChange);
     },
 
+    replace: (prepare) => commitDataReplacement({ fileSystem, keyValueStorage }, prepare),
     getFileUri: directory.getUri,
   });
 }

@@ -6,8 +6,12 @@ export function getJobDirectoryPath(jobId: string): string {
   return `${JOB_DATA_DIRECTORY}/${jobId}`;
 }
 
+export function getJobFileDirectoryPath(jobId: string, kind: JobFileKind): string {
+  return `${getJobDirectoryPath(jobId)}/${kind}`;
+}
+
 export function getJobFilePath(jobId: string, kind: JobFileKind, fileName: string): string {
-  return `${getJobDirectoryPath(jobId)}/${kind}/${fileName}`;
+  return `${getJobFileDirectoryPath(jobId, kind)}/${fileName}`;
 }
 
 export function getLogoPath(fileName: string): string {

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 
 import { addJobSummary, applyChange, replaceJob } from './applyChange';
-import type { Change, Repository, RepositoryEvent } from './repository';
+import type { Change, PrepareReplacement, Repository, RepositoryEvent } from './repository';
 
 import type { Job } from '~/types/job';
 import { EMPTY_JOB_STORES, type JobDetails, type JobStores } from '~/types/jobDetails';
@@ -21,6 +21,7 @@ export interface RecordStorage {
   load(): Promise<{ records: Records; recoveredPaths: string[] }>;
   readJob(job: Job, records: Records): Promise<{ details: JobDetails; recoveredPaths: string[] }>;
   write(pendingWrite: PendingWrite): Promise<void>;
+  replace(prepare: PrepareReplacement): Promise<void>;
   getFileUri(path: string): string;
 }
 
@@ -101,6 +102,12 @@ export function createQueuedRepository(
       enqueue(async () =>
         commitChange(await createChange({ records: getRecords(), readJobDetails: getJobDetails }))
       ),
+    replaceData: (prepare) =>
+      enqueue(async () => {
+        await storage.replace(prepare);
+        records = undefined;
+        lastDetails = undefined;
+      }),
     getFileUri: storage.getFileUri,
     subscribe(listener) {
       listeners.add(listener);

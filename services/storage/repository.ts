@@ -1,4 +1,7 @@
+import type { DataDirectory } from './dataDirectory';
+
 import type { JobDetails } from '~/types/jobDetails';
+import type { Preferences } from '~/types/preferences';
 import type { Records } from '~/types/records';
 
 /** One atomic change. A store that is absent, or identical by reference, is not written. */
@@ -26,6 +29,16 @@ export type RepositoryEvent = {
   recoveredPaths?: string[];
 };
 
+/** Fills `incoming` with a complete, valid data directory, and only reads `live`. */
+export type PrepareReplacement = (directories: {
+  live: DataDirectory;
+  incoming: DataDirectory;
+}) => Promise<{
+  preferences: Preferences;
+  /** Files and directories that move from `live` into the new data. */
+  keptPaths: string[];
+}>;
+
 export interface Repository {
   /** Finishes an interrupted commit, migrates, and loads the records. May be called again. */
   open(): Promise<void>;
@@ -36,6 +49,11 @@ export interface Repository {
   commit<Result extends Change>(
     createChange: (context: CommitContext) => Result | Promise<Result>
   ): Promise<Result>;
+  /**
+   * Replaces all data and preferences as one change, even if `open` has failed. If it rejects,
+   * nothing has changed. Otherwise the repository is closed, and `open` loads the new data.
+   */
+  replaceData(prepare: PrepareReplacement): Promise<void>;
   getFileUri(path: string): string;
   /** Calls `listener` after every open, job read and commit, before that call resolves. */
   subscribe(listener: (event: RepositoryEvent) => void): () => void;

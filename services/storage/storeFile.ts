@@ -14,6 +14,10 @@ export type StoreReader = {
   recoveredValues: Map<string, unknown>;
 };
 
+export function isDamagedStoreError(error: unknown): error is UserError {
+  return error instanceof UserError && error.translationKey === 'storage.errors.damaged';
+}
+
 export function createStoreReader(directory: DataDirectory, currentTime: Date): StoreReader {
   const { fileSystem, getUri, hasFile } = directory;
   const recoveredValues = new Map<string, unknown>();

@@ -1,9 +1,12 @@
+import { createMemoryKeyValueStorage } from './fakeDevices';
 import { createMemoryFileSystem } from './memoryFileSystem';
 
-import type { FileSystem } from '~/services/device/fileSystem';
+import { writeDataDirectory } from '~/dev/sampleData/writeDataDirectory';
+import type { AppServices } from '~/services/appServices';
 import { addJobSummary, sortJobs } from '~/services/storage/applyChange';
 import { getDataDirectory } from '~/services/storage/dataDirectory';
 import { assertSpaceForChange } from '~/services/storage/freeSpace';
+import { createJsonFileRepository } from '~/services/storage/jsonFileRepository';
 import { getJobDirectoryPath } from '~/services/storage/paths';
 import { createQueuedRepository } from '~/services/storage/queuedRepository';
 import type { Repository } from '~/services/storage/repository';
@@ -16,9 +19,10 @@ export type RepositorySeed = Partial<Omit<Records, 'jobs'>> & { jobDetails?: Job
 /** Keeps records in memory, and added files in `fileSystem`. It is usable without `open`. */
 export function createInMemoryRepository({
   fileSystem = createMemoryFileSystem(),
+  keyValueStorage = createMemoryKeyValueStorage(),
   jobDetails = [],
   ...stores
-}: RepositorySeed & { fileSystem?: FileSystem } = {}): Repository {
+}: RepositorySeed & Partial<Pick<AppServices, 'fileSystem' | 'keyValueStorage'>> = {}): Repository {
   const directory = getDataDirectory(fileSystem);
   const seededDetails = jobDetails.map(addJobSummary);
   const detailsById = new Map(seededDetails.map((details) => [details.job.id, details]));
@@ -48,6 +52,20 @@ export function createInMemoryRepository({
         }
         if (change.jobDetails) detailsById.set(change.jobDetails.job.id, change.jobDetails);
         records = nextRecords;
+      },
+      // A replacement arrives as files, so it passes through a file repository.
+      async replace(prepare) {
+        const files = createJsonFileRepository({
+          fileSystem,
+          keyValueStorage,
+          getCurrentTime: () => new Date(),
+        });
+        await writeDataDirectory(fileSystem, { ...records, jobDetails: [...detailsById.values()] });
+        await files.replaceData(prepare);
+        await files.open();
+        records = files.getRecords();
+        detailsById.clear();
+        for (const { id } of records.jobs) detailsById.set(id, await files.readJobDetails(id));
       },
       getFileUri: directory.getUri,
     },
