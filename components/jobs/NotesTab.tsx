@@ -3,10 +3,12 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { AssistantButton } from '~/components/assistant/AssistantButton';
 import { Banner } from '~/components/common/Banner';
 import { Columns } from '~/components/common/Columns';
 import { FormTextField } from '~/components/common/FormTextField';
 import { ScreenBody } from '~/components/common/ScreenBody';
+import { DraftList } from '~/components/drafts/DraftList';
 import { SpellingButton } from '~/components/spelling/SpellingButton';
 import { longTextSchema } from '~/domain/fieldSchemas';
 import { useAutosave, useInvalidEdit } from '~/hooks/useAutosave';
@@ -62,7 +64,9 @@ export function NotesTab({ jobId }: { jobId: string }): ReactNode {
           onChangeText={replaceNotes}
           disabled={isLocked}
         />
+        <AssistantButton jobId={jobId} getText={() => getValues('notes')} />
       </Columns>
+      <DraftList jobId={jobId} />
     </ScreenBody>
   );
 }
