@@ -29,7 +29,8 @@ const FRACTIONS_BY_GLYPH: Record<string, string> = { '¼': '1/4', '½': '1/2', '
 
 const SPACE = String.raw`[ \u00a0\u202f]`;
 const LIST_MARKER = String.raw`^\d{1,2}[.)] `;
-const PHONE = String.raw`\(?\d{3}\)?[-. ]\d{3}[-.]\d{4}(?!\d)`;
+// Phone and part numbers. Two hyphenated groups are a range instead.
+const DIGIT_GROUPS = String.raw`\d+(?:-\d+){2,}|\(?\d{3}\)?[-. ]\d{3}[-.]\d{4}(?!\d)`;
 const FRACTION = String.raw`(?:\d{1,2}[- ](?=\d/(?:2|4|8|16)\b))?\d+(?:/\d+)+|(?:\d{1,2} ?)?[¼½¾]`;
 const TIME = String.raw`\d{1,2}:\d\d`;
 // A plain space groups digits only where the group cannot be a figure of its own: 12 000, 1 285,00.
@@ -47,7 +48,7 @@ const FIGURE = String.raw`(?<sign>${SIGN})?(?:(?<currency>[$€£])${SPACE}?)?(?
 const WORD = String.raw`[\p{L}\d]+(?:[-\u2011][\p{L}\d]+)*`;
 
 const TOKEN_PATTERN = new RegExp(
-  `${LIST_MARKER}|(?<phone>${PHONE})|${FIGURE}|(?<word>${WORD})`,
+  `${LIST_MARKER}|(?<digitGroups>${DIGIT_GROUPS})|${FIGURE}|(?<word>${WORD})`,
   'gmu'
 );
 
@@ -72,8 +73,8 @@ function normalizeNumber(text: string): string {
 }
 
 function readValue({ 0: text, groups = {} }: RegExpMatchArray): Value | null {
-  const { phone, sign, currency, number, unit = '', word } = groups;
-  if (phone) return { text, key: normalizeDecimal(phone.replace(/\D/g, '')) };
+  const { digitGroups, sign, currency, number, unit = '', word } = groups;
+  if (digitGroups) return { text, key: normalizeDecimal(digitGroups.replace(/\D/g, '')) };
   if (number) {
     const key = `${sign ? '-' : ''}${normalizeNumber(number)}`;
     return { text: text.replace(/x$/, ''), key, unit: currency ?? UNITS_BY_SPELLING.get(unit) };

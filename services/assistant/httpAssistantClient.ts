@@ -1,4 +1,4 @@
-import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { type AxiosRequestConfig, type AxiosResponse, create as createAxios } from 'axios';
 import axiosRetry, { isNetworkError, linearDelay } from 'axios-retry';
 import { z } from 'zod';
 
@@ -48,7 +48,7 @@ export function createHttpAssistantClient(
   timeoutMs = TIMEOUT_MS
 ): AssistantClient {
   // Every status resolves, so only a request without a response can be retried.
-  const http = axios.create({ validateStatus: null });
+  const http = createAxios({ validateStatus: null });
   axiosRetry(http, {
     retries: RETRY_COUNT,
     retryCondition: isNetworkError,
