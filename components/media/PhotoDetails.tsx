@@ -9,8 +9,8 @@ import { Icon } from '~/components/common/Icon';
 import { SegmentedControl } from '~/components/common/SegmentedControl';
 import { SwitchRow } from '~/components/common/SwitchRow';
 import { Touchable } from '~/components/common/Touchable';
-import { useAction } from '~/hooks/useAction';
 import { useLocalizer } from '~/hooks/useLocalizer';
+import { useNotice } from '~/hooks/useNotice';
 import { useServices } from '~/hooks/useServices';
 import { updatePhoto, type PhotoChanges } from '~/services/photoService';
 import { photoStageSchema, type Photo } from '~/types/photo';
@@ -20,8 +20,13 @@ export function PhotoDetails({ photo }: { photo: Photo }): ReactNode {
   const services = useServices();
   const { bottom } = useSafeAreaInsets();
   const [isEditingCaption, setIsEditingCaption] = useState(false);
-  const update = useAction((changes: PhotoChanges) => updatePhoto(services, photo, changes));
+  const { showError } = useNotice();
   const { caption } = photo;
+
+  // Not a `useAction`, which would ignore a tap on one control while another one is saving.
+  function saveChanges(changes: PhotoChanges): void {
+    updatePhoto(services, photo, changes).catch(showError);
+  }
 
   return (
     <View className="max-h-[45%]" style={{ paddingBottom: bottom }}>
@@ -29,7 +34,7 @@ export function PhotoDetails({ photo }: { photo: Photo }): ReactNode {
         <SwitchRow
           label={t('media.viewer.include')}
           isChecked={photo.includeInReport}
-          onChange={(includeInReport) => update.run({ includeInReport })}
+          onChange={(includeInReport) => saveChanges({ includeInReport })}
         />
         <SegmentedControl
           label={t('media.viewer.stage')}
@@ -38,7 +43,7 @@ export function PhotoDetails({ photo }: { photo: Photo }): ReactNode {
             label: t(stage === 'none' ? 'media.viewer.noStage' : `common.photoStages.${stage}`),
           }))}
           value={photo.stage}
-          onChange={(stage) => update.run({ stage })}
+          onChange={(stage) => saveChanges({ stage })}
         />
         <Touchable
           label={

@@ -7,10 +7,12 @@ import { Icon } from '~/components/common/Icon';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { useServices } from '~/hooks/useServices';
 
-type Props = Pick<ImageProps, 'contentFit' | 'allowDownscaling' | 'alt'> & { path: string };
+type Props = Pick<ImageProps, 'contentFit' | 'allowDownscaling' | 'accessibilityLabel'> & {
+  path: string;
+};
 
 /** Fills its parent with a stored image, or with a placeholder if the file cannot be loaded. */
-export function PhotoImage({ path, alt = '', ...imageProps }: Props): ReactNode {
+export function PhotoImage({ path, accessibilityLabel = '', ...imageProps }: Props): ReactNode {
   const { t } = useLocalizer();
   const { repository } = useServices();
   // The grid recycles its cells, so a failure belongs to a path and not to the component.
@@ -37,7 +39,7 @@ export function PhotoImage({ path, alt = '', ...imageProps }: Props): ReactNode 
       recyclingKey={path}
       // A copy in the disk cache would outlive the deleted photo.
       cachePolicy="memory"
-      alt={alt}
+      accessibilityLabel={accessibilityLabel}
       onError={() => setFailedPath(path)}
       style={{ flex: 1 }}
       {...imageProps}

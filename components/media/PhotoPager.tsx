@@ -5,7 +5,6 @@ import Animated from 'react-native-reanimated';
 
 import { PhotoImage } from './PhotoImage';
 
-import type { IconName } from '~/components/common/Icon';
 import { IconButton } from '~/components/common/IconButton';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { usePhotoGestures } from '~/hooks/usePhotoGestures';
@@ -14,12 +13,6 @@ import type { Photo } from '~/types/photo';
 const ZOOM_STEP = 2;
 
 type Props = { photos: Photo[]; photo: Photo; index: number; onIndexChange(index: number): void };
-
-type PagerButtonProps = { icon: IconName; label: string; disabled: boolean; onPress(): void };
-
-function PagerButton(props: PagerButtonProps): ReactNode {
-  return <IconButton color="overlayText" className="bg-scrim" {...props} />;
-}
 
 /** Draws `photo` and its two neighbors, so that memory does not grow with the photo count. */
 export function PhotoPager({ photos, photo, index, onIndexChange }: Props): ReactNode {
@@ -35,13 +28,14 @@ export function PhotoPager({ photos, photo, index, onIndexChange }: Props): Reac
   const firstIndex = Math.max(0, index - 1);
 
   return (
-    <View
-      className="flex-1 overflow-hidden bg-viewerBackground"
-      onLayout={({ nativeEvent: { layout } }) =>
-        setViewport({ width: layout.width, height: layout.height })
-      }>
+    <View className="flex-1 bg-viewerBackground">
       <GestureDetector gesture={gesture}>
-        <View className="flex-1" collapsable={false}>
+        <View
+          collapsable={false}
+          className="flex-1 overflow-hidden"
+          onLayout={({ nativeEvent: { layout } }) =>
+            setViewport({ width: layout.width, height: layout.height })
+          }>
           <Animated.View style={[{ flex: 1 }, pagesStyle]}>
             {photos.slice(firstIndex, index + 2).map(({ id, filePath, caption }, offset) => (
               <View
@@ -52,7 +46,7 @@ export function PhotoPager({ photos, photo, index, onIndexChange }: Props): Reac
                 <Animated.View style={[{ flex: 1 }, zoomStyle]}>
                   <PhotoImage
                     path={filePath}
-                    alt={
+                    accessibilityLabel={
                       caption || t('media.photos.photoName', { number: firstIndex + offset + 1 })
                     }
                     contentFit="contain"
@@ -64,28 +58,32 @@ export function PhotoPager({ photos, photo, index, onIndexChange }: Props): Reac
           </Animated.View>
         </View>
       </GestureDetector>
-      <View className="absolute inset-x-3 bottom-3 flex-row justify-between">
-        <PagerButton
+      <View className="flex-row justify-between px-1.5">
+        <IconButton
+          color="overlayText"
           icon="chevron-left"
           label={t('media.viewer.previous')}
           disabled={index === 0}
           onPress={() => onIndexChange(index - 1)}
         />
         <View className="flex-row gap-2">
-          <PagerButton
+          <IconButton
+            color="overlayText"
             icon="magnify-minus-outline"
             label={t('media.viewer.zoomOut')}
             disabled={!canZoomOut}
             onPress={() => zoomBy(1 / ZOOM_STEP)}
           />
-          <PagerButton
+          <IconButton
+            color="overlayText"
             icon="magnify-plus-outline"
             label={t('media.viewer.zoomIn')}
             disabled={!canZoomIn}
             onPress={() => zoomBy(ZOOM_STEP)}
           />
         </View>
-        <PagerButton
+        <IconButton
+          color="overlayText"
           icon="chevron-right"
           label={t('media.viewer.next')}
           disabled={index === photos.length - 1}

@@ -49,8 +49,12 @@ export const PhotoTile = memo(function PhotoTile({ photo, number }: Props): Reac
         onPress={toggleIncluded.run}
         className="absolute right-0 top-0 items-end p-1.5">
         <View
-          className={`h-7 w-7 items-center justify-center rounded-full border-2 border-overlayText ${includeInReport ? 'bg-accent' : 'bg-scrim'}`}>
-          {includeInReport && <Icon name="check" color="onAccent" size={18} />}
+          className={`h-7 w-7 items-center justify-center rounded-full border-2 border-overlayText ${includeInReport ? 'bg-accent' : ''}`}>
+          {includeInReport ? (
+            <Icon name="check" color="onAccent" size={18} />
+          ) : (
+            <View className="h-full w-full rounded-full bg-scrim opacity-70" />
+          )}
         </View>
       </Touchable>
     </View>
