@@ -45,7 +45,7 @@ export function SpellingReview({ onClose, ...options }: Props): ReactNode {
         selectedIndex={selectedIndex}
         onSelectWord={selectWord}
       />
-      <ScrollView className="max-h-[62%] shrink-0 grow-0" contentContainerClassName="gap-3 py-3">
+      <ScrollView className="max-h-[68%] shrink-0 grow-0" contentContainerClassName="gap-3 py-3">
         {selectedIndex === undefined ? (
           <>
             <Banner tone="success" text={t('spelling.finished')} />
