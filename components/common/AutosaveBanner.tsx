@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -16,7 +17,8 @@ export function AutosaveBanner(): ReactNode {
   const autosave = useAutosave();
   const failure = useInterfaceState((state) => state.autosaveFailure);
   const retry = useAction(autosave.flush);
-  if (!failure) return null;
+  const isFocused = useIsFocused();
+  if (!failure || !isFocused) return null;
 
   const cause = failure.error instanceof UserError ? ` ${getErrorText(t, failure.error)}` : '';
   return (

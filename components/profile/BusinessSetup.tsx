@@ -60,7 +60,11 @@ export function BusinessSetup(): ReactNode {
           />
         }>
         <View className="flex-row flex-wrap items-center justify-between gap-3 pt-2">
-          <Image source={require('~/assets/images/icon.png')} alt="" style={APP_ICON_STYLE} />
+          <Image
+            source={require('~/assets/images/icon.png')}
+            accessibilityLabel="Faena"
+            style={APP_ICON_STYLE}
+          />
           <View className="min-w-48">
             <SegmentedControl
               label={t('settings.language')}

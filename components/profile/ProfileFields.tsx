@@ -53,6 +53,7 @@ export function ProfileFields({ control, isOnboarding }: Props): ReactNode {
             control={control}
             name="address"
             label={t('profile.address')}
+            minLineCount={2}
             {...INPUT_PRESETS.street}
           />
           <FormTextField
