@@ -80,3 +80,8 @@
 textarea {
   field-sizing: content;
 }
+
+/* A browser scrolls a hidden overflow to show a focused field, which displaces an opening sheet. */
+div[role='dialog'] {
+  overflow: clip !important;
+}
