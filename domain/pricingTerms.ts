@@ -43,10 +43,12 @@ function createTermSchemas(decimalSeparator: DecimalSeparator): {
   };
 }
 
+const TERM_SCHEMAS = { '.': createTermSchemas('.'), ',': createTermSchemas(',') };
+
 export function createPricingTermsSchema(
   decimalSeparator: DecimalSeparator
 ): z.ZodType<PricingTerms, PricingTerms> {
-  const { discount, taxRate, deposit } = createTermSchemas(decimalSeparator);
+  const { discount, taxRate, deposit } = TERM_SCHEMAS[decimalSeparator];
   return discount.and(taxRate).and(deposit);
 }
 
@@ -55,7 +57,7 @@ export function parseValidTerms(
   typedTerms: PricingTerms,
   decimalSeparator: DecimalSeparator
 ): Partial<PricingTerms> {
-  const { discount, taxRate, deposit } = createTermSchemas(decimalSeparator);
+  const { discount, taxRate, deposit } = TERM_SCHEMAS[decimalSeparator];
   return {
     ...discount.safeParse(typedTerms).data,
     ...taxRate.safeParse(typedTerms).data,

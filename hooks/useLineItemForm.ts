@@ -8,7 +8,6 @@ import { useConfirm, useConfirmDiscard } from './useConfirm';
 import { useLocalizer } from './useLocalizer';
 import { useNotice } from './useNotice';
 
-import { MAX_LINE_LENGTH } from '~/constants/limits';
 import { type DecimalSeparator, formatDecimalInput } from '~/domain/decimalInput';
 import type { LineItemActions } from '~/domain/lineItems';
 import { createLineItemSchema } from '~/domain/pricingSchemas';
@@ -102,7 +101,7 @@ export function useLineItemForm(options: LineItemFormOptions): LineItemForm {
     if (index === null || !item) return;
     const isConfirmed = await confirm({
       title: t('pricing.items.deleteTitle'),
-      message: item.description.slice(0, MAX_LINE_LENGTH),
+      message: t('pricing.items.deleteMessage', { description: item.description }),
       confirmLabel: t('common.actions.delete'),
       isDestructive: true,
     });

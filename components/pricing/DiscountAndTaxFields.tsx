@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { FormDecimalField } from './FormDecimalField';
 
+import { AppText } from '~/components/common/AppText';
 import { Button } from '~/components/common/Button';
 import { SegmentedControl } from '~/components/common/SegmentedControl';
 import { formatDecimalInput } from '~/domain/decimalInput';
@@ -36,55 +37,66 @@ export function DiscountAndTaxFields({ termsForm, currency }: Props): ReactNode 
   }
 
   return (
-    <View className={`gap-3 ${isCompact ? '' : 'flex-row'}`}>
-      <View className={isCompact ? '' : 'flex-[4]'}>
-        <FormDecimalField
-          control={form.control}
-          name="discountValue"
-          fieldType={getDiscountFieldType(discountType)}
-          label={t('pricing.discount.label')}
-          placeholder="0"
-          onBlur={finishEditing}
-          trailing={
-            <SegmentedControl<DiscountType>
-              label={t('pricing.discount.type')}
-              value={discountType}
-              onChange={changeDiscountType}
-              segments={[
-                { value: 'percent', label: '%', accessibilityLabel: t('pricing.discount.percent') },
-                {
-                  value: 'fixed',
-                  label: getCurrencySymbol(currency),
-                  accessibilityLabel: t('pricing.discount.fixed'),
-                },
-              ]}
-            />
-          }
-        />
-      </View>
-      <View className={isCompact ? '' : 'flex-[3]'}>
-        <FormDecimalField
-          control={form.control}
-          name="taxRatePct"
-          fieldType="percent"
-          label={t('pricing.tax.label')}
-          unit="%"
-          placeholder="0"
-          hint={isTaxRateZero ? t('pricing.tax.hint') : undefined}
-          isLastField
-          onBlur={finishEditing}
-        />
-        {isTaxRateZero && suggestedTaxRate ? (
-          <Button
-            variant="text"
-            isSmall
-            icon="history"
-            label={t('pricing.tax.useLastRate', { rate: formatDecimal(suggestedTaxRate) })}
-            onPress={() => applyTaxRate(suggestedTaxRate)}
-            className="self-start"
+    <View>
+      <View className={`gap-3 ${isCompact ? '' : 'flex-row'}`}>
+        <View className={isCompact ? '' : 'flex-[4]'}>
+          <FormDecimalField
+            control={form.control}
+            name="discountValue"
+            fieldType={getDiscountFieldType(discountType)}
+            label={t('pricing.discount.label')}
+            placeholder="0"
+            onBlur={finishEditing}
+            trailing={
+              <SegmentedControl<DiscountType>
+                label={t('pricing.discount.type')}
+                value={discountType}
+                onChange={changeDiscountType}
+                segments={[
+                  {
+                    value: 'percent',
+                    label: '%',
+                    accessibilityLabel: t('pricing.discount.percent'),
+                  },
+                  {
+                    value: 'fixed',
+                    label: getCurrencySymbol(currency),
+                    accessibilityLabel: t('pricing.discount.fixed'),
+                  },
+                ]}
+              />
+            }
           />
-        ) : null}
+        </View>
+        <View className={isCompact ? '' : 'flex-[3]'}>
+          <FormDecimalField
+            control={form.control}
+            name="taxRatePct"
+            fieldType="percent"
+            label={t('pricing.tax.label')}
+            unit="%"
+            placeholder="0"
+            isLastField
+            onBlur={finishEditing}
+          />
+        </View>
       </View>
+      {isTaxRateZero && (
+        <View className="flex-row flex-wrap items-center justify-end gap-x-3 pt-1">
+          <AppText variant="caption" color="textMuted">
+            {t('pricing.tax.hint')}
+          </AppText>
+          {suggestedTaxRate ? (
+            <Button
+              variant="text"
+              isSmall
+              icon="history"
+              label={t('pricing.tax.useLastRate', { rate: formatDecimal(suggestedTaxRate) })}
+              onPress={() => applyTaxRate(suggestedTaxRate)}
+            />
+          ) : null}
+        </View>
+      )}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { Platform } from 'react-native';
 
 import { AppText } from '~/components/common/AppText';
 import { FormTextField } from '~/components/common/FormTextField';
@@ -41,7 +42,8 @@ export function FormDecimalField<Values extends FieldValues, Output>({
   return (
     <FormTextField
       {...INPUT_PRESETS.decimal}
-      selectTextOnFocus
+      // Android selects the text again at its next layout, so a digit could replace the one before.
+      selectTextOnFocus={Platform.OS === 'ios'}
       trailing={
         unit ? (
           <AppText color="textMuted" className="pr-3" aria-hidden>

@@ -89,8 +89,8 @@ export function PricingTab({ jobId }: { jobId: string }): ReactNode {
           })}
         />
       ) : null}
-      <PaymentHistory jobId={jobId} currency={currency} onEdit={openPayment.run} />
       <DepositField termsForm={termsForm} currency={currency} total={totals?.total} />
+      <PaymentHistory jobId={jobId} currency={currency} onEdit={openPayment.run} />
       {paymentTarget && (
         <PaymentSheet target={paymentTarget} onClose={() => setPaymentTarget(null)} />
       )}

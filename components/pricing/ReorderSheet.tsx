@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { LineItemList } from './LineItemList';
@@ -39,8 +39,13 @@ export function ReorderSheet({ items, currency, actions, onClose }: Props): Reac
     await actions.move(fromIndex, toIndex - fromIndex);
     haptics.playSelection();
     setSelectedIndex(toIndex);
-    void listRef.current?.scrollToIndex({ index: toIndex, viewPosition: 0.5 });
   });
+
+  // Runs once the list has the new order, so that it scrolls to the moved row's position.
+  useEffect(() => {
+    if (selectedIndex === null) return;
+    void listRef.current?.scrollToIndex({ index: selectedIndex, viewPosition: 0.5 });
+  }, [selectedIndex]);
 
   const moveButtons = MOVES.map(({ name, icon, offset }) => {
     const fromIndex = selectedIndex ?? 0;
