@@ -5,7 +5,6 @@ import { previewDocument, saveDocument } from '~/services/documentService';
 import { createFakeServices, type FakeServices } from '~/test/fakes/fakeServices';
 import type { BusinessProfile } from '~/types/businessProfile';
 import type { JobDetails } from '~/types/jobDetails';
-import type { Photo } from '~/types/photo';
 
 /** Services that hold a profile and the job `job-1`, with one line item unless `details` differ. */
 export function createDocumentServices(
@@ -49,18 +48,3 @@ export async function printText(services: FakeServices, options?: JobDocumentOpt
     .replace(/&#(\d+);/g, (_, code) => String.fromCharCode(Number(code)));
 }
 
-export function buildReportPhoto(index: number, overrides: Partial<Photo> = {}): Photo {
-  return {
-    id: `photo-${index}`,
-    jobId: 'job-1',
-    filePath: `job-data/job-1/photos/photo-${index}.jpg`,
-    thumbnailPath: `job-data/job-1/photos/photo-${index}-thumbnail.jpg`,
-    width: 2048,
-    height: 1536,
-    includeInReport: true,
-    caption: '',
-    stage: 'none',
-    takenAt: '2027-01-08T16:00:00.000Z',
-    ...overrides,
-  };
-}
