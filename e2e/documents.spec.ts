@@ -63,7 +63,9 @@ for (const [lineCount, total] of [
 
     const { pageTexts, runs } = await sharePdf(app, page);
 
-    const rows = pageTexts.flatMap((text) => text.match(/Fitting \d+ Part 3 \$4\.15 \$12\.45/g) ?? []);
+    const rows = pageTexts.flatMap(
+      (text) => text.match(/Fitting \d+ Part 3 \$4\.15 \$12\.45/g) ?? []
+    );
     expect(rows).toEqual(lineItems.map((item) => `${item.description} Part 3 $4.15 $12.45`));
     expect(pageTexts.filter((text) => text.includes('Subtotal'))).toEqual([
       expect.stringContaining(`Total ${total} Amount due ${total}`),
@@ -150,6 +152,17 @@ test('the preview draws only the pages near the viewport', async ({ app, page })
   await expect(page.getByRole('img', { name: /Fitting 200/ }).locator('canvas')).toBeVisible();
   await expect(getPdfPage(page, 1)).toHaveCount(0);
   expect(await page.locator('canvas').count()).toBeLessThanOrEqual(5);
+});
+
+test('the preview works without asynchronous stream iteration, as on iOS', async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript('delete ReadableStream.prototype[Symbol.asyncIterator]');
+
+  await openInvoice(app, { lineItems: buildFittings(1) });
+
+  await expect(getPdfPage(page, 1)).toHaveAccessibleName(/Fitting 001/);
 });
 
 test('the zoom buttons enlarge the page', async ({ app, page }) => {

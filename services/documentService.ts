@@ -1,6 +1,7 @@
 import type { AppServices } from './appServices';
 import { printDocument, type PrintControls, type PrintServices } from './documentPrintService';
 import { commitJobChange } from './jobCommit';
+import { throwWriteError } from './storage/freeSpace';
 import { getJobFilePath } from './storage/paths';
 import { findStoredFileUri } from './storedFiles';
 import { deleteCacheFiles } from './temporaryFiles';
@@ -86,7 +87,9 @@ export async function previewDocument(
       'documents.errors.dueBeforeIssue'
     );
   }
-  const pdfUri = await printDocument(services, content, controls);
+  const pdfUri = await printDocument(services, content, controls).catch((error: unknown) =>
+    throwWriteError(services.fileSystem, error)
+  );
   return { content, contentHash: hashDocument(content), pdfUri };
 }
 

@@ -1,5 +1,6 @@
 import type { AppServices } from './appServices';
 import type { SharedFile } from './device/shareSheet';
+import { throwWriteError } from './storage/freeSpace';
 import { findStoredFileUri } from './storedFiles';
 import { createTemporaryUri } from './temporaryFiles';
 
@@ -28,7 +29,9 @@ export async function shareStoredFiles(
       });
     }
     const uri = createTemporaryUri(services, fileName);
-    await fileSystem.copyFile(sourceUri, uri);
+    await fileSystem
+      .copyFile(sourceUri, uri)
+      .catch((error: unknown) => throwWriteError(fileSystem, error));
     copies.push({ uri, mimeType });
   }
   await shareSheet.shareFiles(copies);

@@ -1,5 +1,6 @@
 import type { AppServices } from './appServices';
 import { commitJobChange, type JobChange } from './jobCommit';
+import { throwWriteError } from './storage/freeSpace';
 import { getJobFilePath } from './storage/paths';
 import { createTemporaryUri, deleteCacheFiles } from './temporaryFiles';
 
@@ -50,6 +51,8 @@ export async function saveSignature(
       }),
       addedFiles: [{ sourceUri, path: filePath }],
     }));
+  } catch (error) {
+    await throwWriteError(services.fileSystem, error);
   } finally {
     await deleteCacheFiles(services.fileSystem, [sourceUri]);
   }

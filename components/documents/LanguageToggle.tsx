@@ -4,10 +4,15 @@ import { Button } from '~/components/common/Button';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import type { Language } from '~/types/preferences';
 
-type Props = { language: Language; onChange(language: Language): void };
+type Props = {
+  language: Language;
+  /** Shows only the other language's own name, which its speakers can read. */
+  isNameOnly?: boolean;
+  onChange(language: Language): void;
+};
 
 /** Switches what a customer will read to the other language; the interface keeps its own. */
-export function LanguageToggle({ language, onChange }: Props): ReactNode {
+export function LanguageToggle({ language, isNameOnly, onChange }: Props): ReactNode {
   const { t } = useLocalizer();
   const otherLanguage = language === 'en' ? 'es' : 'en';
   return (
@@ -15,7 +20,11 @@ export function LanguageToggle({ language, onChange }: Props): ReactNode {
       variant="text"
       isSmall
       icon="translate"
-      label={t(`documents.switchLanguage.${otherLanguage}`)}
+      label={t(
+        isNameOnly
+          ? `common.languages.${otherLanguage}`
+          : `documents.switchLanguage.${otherLanguage}`
+      )}
       onPress={() => onChange(otherLanguage)}
     />
   );

@@ -13,6 +13,21 @@ type PdfPageProps = {
   onError(): void;
 };
 
+type TextContent = Awaited<ReturnType<PDFPageProxy['getTextContent']>>;
+
+/** `getTextContent` iterates its stream with `for await`, which WebKit does not support. */
+async function readPageText(page: PDFPageProxy): Promise<string> {
+  const stream: ReadableStream<TextContent> = page.streamTextContent();
+  const reader = stream.getReader();
+  let text = '';
+  for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
+    for (const item of chunk.value.items) {
+      if ('str' in item) text += item.hasEOL ? `${item.str} ` : item.str;
+    }
+  }
+  return text;
+}
+
 /** Draws the page while it is mounted, and gives screen readers its text. */
 export function PdfPage({ page, width, label, onError }: PdfPageProps): ReactElement {
   const containerRef = useRef<HTMLDivElement>(null);
@@ -34,10 +49,7 @@ export function PdfPage({ page, width, label, onError }: PdfPageProps): ReactEle
       await renderTask.promise;
       // The previous canvas stays until now, so that a zoom never shows a blank page.
       containerRef.current?.replaceChildren(canvas);
-      const { items } = await page.getTextContent();
-      setText(
-        items.map((item) => ('str' in item ? item.str + (item.hasEOL ? ' ' : '') : '')).join('')
-      );
+      setText(await readPageText(page));
     }
     showPage().catch(() => {
       if (!isCancelled) reportError();

@@ -76,8 +76,8 @@ export default function PdfPages(props: PdfPagesProps): ReactElement {
   const [viewportSize, setViewportSize] = useState({ width: 0, height: 0 });
   const [topPageIndex, setTopPageIndex] = useState(0);
   const [centerPageIndex, setCenterPageIndex] = useState(0);
-  /** The viewport's top center, as fractions of the scrollable size; a zoom keeps it in view. */
-  const anchorRef = useRef({ x: 0.5, y: 0 });
+  /** The viewport's top left corner, as fractions of the scrollable size; a zoom keeps it in view. */
+  const anchorRef = useRef({ x: 0, y: 0 });
 
   const paperSize = pages[0]?.getViewport({ scale: 1 }) ?? { width: 1, height: 1 };
   const pageWidth = Math.max(viewportSize.width - 2 * PAGE_GAP, 0) * zoom;
@@ -98,7 +98,7 @@ export default function PdfPages(props: PdfPagesProps): ReactElement {
   useLayoutEffect(() => {
     const scroller = scrollerRef.current;
     scroller?.scrollTo(
-      anchorRef.current.x * scroller.scrollWidth - scroller.clientWidth / 2,
+      anchorRef.current.x * scroller.scrollWidth,
       anchorRef.current.y * scroller.scrollHeight
     );
   }, [zoom]);
@@ -110,10 +110,9 @@ export default function PdfPages(props: PdfPagesProps): ReactElement {
   }, [centerPageIndex, pages]);
 
   function handleScroll(scroller: HTMLDivElement): void {
-    const { scrollLeft, scrollTop, scrollWidth, scrollHeight, clientWidth, clientHeight } =
-      scroller;
+    const { scrollLeft, scrollTop, scrollWidth, scrollHeight, clientHeight } = scroller;
     anchorRef.current = {
-      x: (scrollLeft + clientWidth / 2) / scrollWidth,
+      x: scrollLeft / scrollWidth,
       y: scrollTop / scrollHeight,
     };
     setTopPageIndex(Math.max(Math.floor(scrollTop / pageStride), 0));

@@ -46,8 +46,8 @@ export function PdfViewer({ pdfUri, children }: Props): ReactNode {
   }
 
   return (
-    <View className="flex-1 overflow-hidden bg-fill">
-      <View className="flex-1" aria-hidden={!isShown}>
+    <View className="flex-1 overflow-hidden border-b border-divider bg-fill">
+      <View className="flex-1" collapsable={false} aria-hidden={!isShown}>
         <PdfPages
           pdfUri={hasFailed ? null : pdfUri}
           zoom={zoom}

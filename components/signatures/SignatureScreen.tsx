@@ -31,7 +31,7 @@ export function SignatureScreen({
         title={localizer.t(`signature.${kind}.title`)}
         actions={
           <View className="pr-3.5">
-            <LanguageToggle language={language} onChange={setLanguage} />
+            <LanguageToggle isNameOnly language={language} onChange={setLanguage} />
           </View>
         }>
         <SignatureForm jobId={jobId} kind={kind} />

@@ -137,6 +137,15 @@ describe('saving', () => {
     ]);
   });
 
+  test('a preview that fails on a full disk names that cause', async () => {
+    const services = createDocumentServices();
+    services.fileSystem.setFreeByteCount(0);
+
+    await expect(previewJob(services)).rejects.toMatchObject({
+      translationKey: 'storage.errors.lowSpace',
+    });
+  });
+
   test('refuses a preview of content that has changed', async () => {
     const services = createDocumentServices();
     const preview = await previewJob(services);

@@ -47,4 +47,3 @@ export async function printText(services: FakeServices, options?: JobDocumentOpt
     .replace(/(<[^>]*>|\s)+/g, ' ')
     .replace(/&#(\d+);/g, (_, code) => String.fromCharCode(Number(code)));
 }
-
