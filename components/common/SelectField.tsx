@@ -39,7 +39,7 @@ export function SelectField<Value extends string>({
 
   const picker = (
     <Picker
-      aria-label={label}
+      accessibilityLabel={label}
       prompt={label}
       enabled={!disabled}
       selectedValue={selectedOption?.value ?? ''}

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { SheetScrollView } from './SheetScrollView';
 
 import { useConfirmDiscard } from '~/hooks/useConfirm';
 import { useLocalizer } from '~/hooks/useLocalizer';
@@ -72,12 +73,7 @@ export function Sheet({
         {isFullHeight ? (
           <View className="flex-1 gap-3 px-5">{children}</View>
         ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            className="shrink grow-0"
-            contentContainerClassName="gap-3 px-5 pb-5">
-            {children}
-          </ScrollView>
+          <SheetScrollView>{children}</SheetScrollView>
         )}
         {footer ? <View className="gap-3 border-t border-divider px-5 py-3">{footer}</View> : null}
       </ActionSheet>

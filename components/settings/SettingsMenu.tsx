@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { StorageRow } from './StorageRow';
+
 import { AppText } from '~/components/common/AppText';
 import { RowGroup } from '~/components/common/Card';
 import { Icon } from '~/components/common/Icon';
@@ -87,11 +89,7 @@ export function SettingsMenu(): ReactNode {
               value={t(`settings.themeModes.${themeMode}`)}
               onPress={() => router.navigate('/settings/theme')}
             />
-            <ListRow
-              icon="harddisk"
-              title={t('settings.storage')}
-              onPress={() => router.navigate('/settings/storage')}
-            />
+            <StorageRow />
             <ListRow
               icon="archive-arrow-up-outline"
               title={t('settings.backup')}
