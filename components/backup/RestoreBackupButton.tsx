@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+
+import { RestoreOverlays } from './RestoreOverlays';
+
+import { Button } from '~/components/common/Button';
+import { useLocalizer } from '~/hooks/useLocalizer';
+import { useRestore } from '~/hooks/useRestore';
+
+/** For a phone without usable data: during onboarding, or after the data failed to open. */
+export function RestoreBackupButton({ onRestored }: { onRestored?(): void }): ReactNode {
+  const { t } = useLocalizer();
+  const restore = useRestore(onRestored);
+  return (
+    <>
+      <Button
+        variant="text"
+        icon="backup-restore"
+        label={t('backup.restore.title')}
+        isPending={restore.isPending}
+        onPress={restore.chooseFile}
+      />
+      <RestoreOverlays restore={restore} />
+    </>
+  );
+}
