@@ -82,9 +82,14 @@ export function createNativeFileSystem(): FileSystem {
       new File(sourceUri).move(prepareFile(destinationUri), { overwrite: true }),
 
     async moveDirectory(sourceUri, destinationUri) {
+      const source = new Directory(sourceUri);
       const destination = new Directory(destinationUri);
-      createParentDirectory(destination);
-      await new Directory(sourceUri).move(destination);
+      if (source.parentDirectory.uri !== destination.parentDirectory.uri) {
+        createParentDirectory(destination);
+        await source.move(destination.parentDirectory);
+      }
+      // Unlike `move` on Android, `rename` never falls back to copying, so it can be a commit point.
+      if (source.name !== destination.name) source.rename(destination.name);
     },
 
     async delete(uri) {

@@ -82,12 +82,12 @@ test.each(['moveFile', 'copyFile'] as const)('%s replaces an existing file', asy
   expect(await fileSystem.readText(getUri('old'))).toBe('new');
 });
 
-test('renames a directory instead of nesting it', async () => {
+test.each(['live', 'job/incoming'])('moves a directory to %s without nesting it', async (path) => {
   await fileSystem.writeText(getUri('incoming/a.json'), '[]');
 
-  await fileSystem.moveDirectory(getUri('incoming'), getUri('job/live'));
+  await fileSystem.moveDirectory(getUri('incoming'), getUri(path));
 
-  expect(await fileSystem.readText(getUri('job/live/a.json'))).toBe('[]');
+  expect(await fileSystem.readText(getUri(`${path}/a.json`))).toBe('[]');
 });
 
 test('streams bytes over a longer file and reads a range of them', async () => {

@@ -97,8 +97,9 @@ test("a restore refuses a next number below this phone's", async () => {
   await typeText('Next invoice', '8');
   await press('Replace and restore');
 
-  expect(screen.getByLabelText('Next invoice').props.accessibilityHint).toMatch(
-    /lower.*9|9.*lower|9 or/
+  expect(screen.getByLabelText('Next invoice')).toHaveProp(
+    'accessibilityHint',
+    'Numbers only go up. Enter 9 or more.'
   );
 });
 
