@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { lineSchema, longTextSchema, requiredLineSchema } from './fieldSchemas';
+import { createLineItemSchema } from './pricingSchemas';
 
 import { MAX_LINE_ITEM_COUNT } from '~/constants/limits';
-import { lineItemFieldsSchema } from '~/types/lineItem';
 import { encodeMessage } from '~/utils/validationMessage';
 
 export const templateInputSchema = z.object({
@@ -13,7 +13,7 @@ export const templateInputSchema = z.object({
   workDetails: longTextSchema,
   notes: longTextSchema,
   lineItems: z
-    .array(lineItemFieldsSchema)
+    .array(createLineItemSchema('.'))
     .max(
       MAX_LINE_ITEM_COUNT,
       encodeMessage('pricing.errors.tooManyItems', { limit: MAX_LINE_ITEM_COUNT })

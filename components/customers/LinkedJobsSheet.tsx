@@ -5,6 +5,7 @@ import { AppText } from '~/components/common/AppText';
 import { RowGroup } from '~/components/common/Card';
 import { ListRow } from '~/components/common/ListRow';
 import { Sheet } from '~/components/common/Sheet';
+import { getJobListDate } from '~/domain/jobList';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import type { Job } from '~/types/job';
 
@@ -26,13 +27,13 @@ export function LinkedJobsSheet({ jobs, onClose }: { jobs: Job[]; onClose(): voi
         {t('customers.delete.blockedMessage', { count: jobs.length })}
       </AppText>
       <RowGroup>
-        {jobs.slice(0, MAX_LISTED_JOB_COUNT).map(({ id, serviceType, status, ...job }) => (
+        {jobs.slice(0, MAX_LISTED_JOB_COUNT).map((job) => (
           <ListRow
-            key={id}
+            key={job.id}
             icon="clipboard-text-outline"
-            title={serviceType || t('jobs.job')}
-            subtitle={`${t(`common.jobStatus.${status}`)} · ${formatDate(job.serviceDate ?? job.createdAt)}`}
-            onPress={() => openJob(id)}
+            title={job.serviceType || t('jobs.job')}
+            subtitle={`${t(`common.jobStatus.${job.status}`)} · ${formatDate(getJobListDate(job))}`}
+            onPress={() => openJob(job.id)}
           />
         ))}
       </RowGroup>
