@@ -85,3 +85,10 @@ textarea {
 div[role='dialog'] {
   overflow: clip !important;
 }
+
+/* A native stack keeps a covered screen's layout. Without it, FlashList measures rows of zero
+   height and mounts all of them. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
