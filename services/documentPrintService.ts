@@ -1,5 +1,6 @@
 import type { AppServices } from './appServices';
 import type { PageLayout } from './device/printer';
+import { throwWriteError } from './storage/freeSpace';
 import { findStoredFileUri } from './storedFiles';
 import { createTemporaryUri, deleteCacheFiles } from './temporaryFiles';
 
@@ -100,17 +101,16 @@ async function encodePhotos(
   return sources;
 }
 
-/** Resolves to the URI of a temporary PDF, which the caller deletes. */
-export async function printDocument(
+async function printWithinSizeLimit(
   services: PrintServices,
   content: LocalizedContent,
+  pdfUri: string,
   controls: PrintControls
-): Promise<string> {
+): Promise<void> {
   const { fileSystem, printer } = services;
   const { photos, profile } = content;
   const fixedSources = await readLogoAndSignature(services, content);
   const byteLimit = EMAIL_BYTE_LIMIT * Math.max(1, photos.length / EMAIL_PHOTO_COUNT);
-  const pdfUri = createTemporaryUri(services, 'preview.pdf');
   let maxDimension =
     photos.length > EMAIL_PHOTO_COUNT ? LARGE_REPORT_PHOTO_DIMENSION : PHOTO_DIMENSION;
 
@@ -131,6 +131,20 @@ export async function printDocument(
     maxDimension = Math.floor(
       maxDimension * Math.sqrt((REPRINT_SIZE_RATIO * byteLimit) / byteCount)
     );
+  }
+}
+
+/** Resolves to the URI of a temporary PDF, which the caller deletes. */
+export async function printDocument(
+  services: PrintServices,
+  content: LocalizedContent,
+  controls: PrintControls
+): Promise<string> {
+  const pdfUri = createTemporaryUri(services, 'preview.pdf');
+  try {
+    await printWithinSizeLimit(services, content, pdfUri, controls);
+  } catch (error) {
+    await throwWriteError(services.fileSystem, error, pdfUri);
   }
   return pdfUri;
 }

@@ -1,7 +1,6 @@
 import type { AppServices } from './appServices';
 import { printDocument, type PrintControls, type PrintServices } from './documentPrintService';
 import { commitJobChange } from './jobCommit';
-import { throwWriteError } from './storage/freeSpace';
 import { getJobFilePath } from './storage/paths';
 import { findStoredFileUri } from './storedFiles';
 import { deleteCacheFiles } from './temporaryFiles';
@@ -87,9 +86,7 @@ export async function previewDocument(
       'documents.errors.dueBeforeIssue'
     );
   }
-  const pdfUri = await printDocument(services, content, controls).catch((error: unknown) =>
-    throwWriteError(services.fileSystem, error)
-  );
+  const pdfUri = await printDocument(services, content, controls);
   return { content, contentHash: hashDocument(content), pdfUri };
 }
 

@@ -31,7 +31,7 @@ export async function shareStoredFiles(
     const uri = createTemporaryUri(services, fileName);
     await fileSystem
       .copyFile(sourceUri, uri)
-      .catch((error: unknown) => throwWriteError(fileSystem, error));
+      .catch((error: unknown) => throwWriteError(fileSystem, error, uri));
     copies.push({ uri, mimeType });
   }
   await shareSheet.shareFiles(copies);

@@ -52,10 +52,9 @@ export async function saveSignature(
       addedFiles: [{ sourceUri, path: filePath }],
     }));
   } catch (error) {
-    await throwWriteError(services.fileSystem, error);
-  } finally {
-    await deleteCacheFiles(services.fileSystem, [sourceUri]);
+    await throwWriteError(services.fileSystem, error, sourceUri);
   }
+  await deleteCacheFiles(services.fileSystem, [sourceUri]);
 }
 
 export async function deleteSignature(

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AttachAudioChoice } from './AttachAudioChoice';
+import { ButtonPair } from './ButtonPair';
 import { DueDateButton } from './DueDateButton';
 import { LanguageToggle } from './LanguageToggle';
 import { OptionsPanel } from './OptionsPanel';
@@ -94,14 +95,13 @@ export function DocumentPreview({ jobId, kind }: { jobId: string; kind: Document
         )}
       </OptionsPanel>
       <Footer>
-        <View className="flex-row gap-3">
+        <ButtonPair>
           <Button
             label={isSaved ? t('documents.preview.saved') : t('common.actions.save')}
             icon={isSaved ? 'check' : undefined}
             disabled={!preview || isSaved}
             isPending={saveAction.isPending}
             onPress={saveAction.run}
-            className="flex-1"
           />
           <Button
             variant="primary"
@@ -110,9 +110,8 @@ export function DocumentPreview({ jobId, kind }: { jobId: string; kind: Document
             disabled={!preview}
             isPending={shareAction.isPending}
             onPress={shareAction.run}
-            className="flex-1"
           />
-        </View>
+        </ButtonPair>
       </Footer>
     </>
   );

@@ -83,7 +83,7 @@ export function PdfViewer({ pdfUri, children }: Props): ReactNode {
           />
         </View>
       ) : (
-        <ScrollView className="absolute inset-0 bg-fill" contentContainerClassName="grow p-3">
+        <ScrollView className="absolute inset-0 bg-background" contentContainerClassName="grow p-3">
           {renderCover()}
         </ScrollView>
       )}

@@ -13,7 +13,7 @@ type Props = { label: string; progress?: PrintProgress };
 export function PrintingState({ label, progress }: Props): ReactNode {
   const { t } = useLocalizer();
   return (
-    <View className="grow justify-center rounded-2xl bg-background p-8">
+    <View className="grow justify-center rounded-2xl bg-card p-8">
       {progress && progress.processedPhotoCount < progress.photoCount ? (
         <Progress
           label={t('documents.preview.preparingPhoto', {

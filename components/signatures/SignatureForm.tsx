@@ -13,6 +13,7 @@ import { Footer } from '~/components/common/Footer';
 import { FormTextField } from '~/components/common/FormTextField';
 import { ScreenBody } from '~/components/common/ScreenBody';
 import { INPUT_PRESETS } from '~/components/common/inputPresets';
+import { ButtonPair } from '~/components/documents/ButtonPair';
 import { signatureInputSchema, type SignatureInput } from '~/domain/signatures';
 import { useAction } from '~/hooks/useAction';
 import { useFormField } from '~/hooks/useFormField';
@@ -87,21 +88,19 @@ export function SignatureForm({ jobId, kind }: { jobId: string; kind: SignatureK
         </SignaturePaper>
       </View>
       <Footer>
-        <View className="flex-row gap-3">
+        <ButtonPair>
           <Button
             label={t('common.actions.clear')}
             disabled={drawing.value === ''}
             onPress={clearDrawing}
-            className="flex-1"
           />
           <Button
             variant="primary"
             label={t('signature.confirm')}
             isPending={saveAction.isPending}
             onPress={saveAction.run}
-            className="flex-1"
           />
-        </View>
+        </ButtonPair>
       </Footer>
     </>
   );

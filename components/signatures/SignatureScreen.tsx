@@ -28,7 +28,7 @@ export function SignatureScreen({
       {/* A stroke to the right must not start the swipe back of iOS. */}
       <Stack.Screen options={{ gestureEnabled: false }} />
       <Screen
-        title={localizer.t(`signature.${kind}.title`)}
+        title={localizer.t('signature.title')}
         actions={
           <View className="pr-3.5">
             <LanguageToggle isNameOnly language={language} onChange={setLanguage} />
