@@ -82,14 +82,11 @@ export function createNativeFileSystem(): FileSystem {
       new File(sourceUri).move(prepareFile(destinationUri), { overwrite: true }),
 
     async moveDirectory(sourceUri, destinationUri) {
-      const source = new Directory(sourceUri);
       const destination = new Directory(destinationUri);
-      if (source.parentDirectory.uri !== destination.parentDirectory.uri) {
-        createParentDirectory(destination);
-        await source.move(destination.parentDirectory);
-      }
-      // Unlike `move` on Android, `rename` never falls back to copying, so it can be a commit point.
-      if (source.name !== destination.name) source.rename(destination.name);
+      // `move` would nest the source in it. `rename` cannot move a directory before Android 8.
+      if (destination.exists) throw new Error(`destinationUri ${destinationUri} already exists`);
+      createParentDirectory(destination);
+      await new Directory(sourceUri).move(destination);
     },
 
     async delete(uri) {

@@ -1,5 +1,5 @@
 // The File and Directory classes are the installed ones, over the package's in-memory module.
-import { File } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { writeAsStringAsync } from 'expo-file-system/legacy';
 
 import { createNativeFileSystem } from '~/services/device/nativeFileSystem';
@@ -82,12 +82,25 @@ test.each(['moveFile', 'copyFile'] as const)('%s replaces an existing file', asy
   expect(await fileSystem.readText(getUri('old'))).toBe('new');
 });
 
-test.each(['live', 'job/incoming'])('moves a directory to %s without nesting it', async (path) => {
-  await fileSystem.writeText(getUri('incoming/a.json'), '[]');
+// Swift and Kotlin rename to a destination that does not exist; the in-memory module cannot.
+test('moves a directory to a new path whose parent it creates', async () => {
+  const move = jest.spyOn(Directory.prototype, 'move').mockResolvedValue();
 
-  await fileSystem.moveDirectory(getUri('incoming'), getUri(path));
+  await fileSystem.moveDirectory(getUri('incoming'), getUri('job/live'));
 
-  expect(await fileSystem.readText(getUri(`${path}/a.json`))).toBe('[]');
+  expect(move.mock.calls[0]?.[0]).toMatchObject({
+    name: 'live',
+    exists: false,
+    parentDirectory: { exists: true },
+  });
+});
+
+test('refuses to move a directory into an existing one', async () => {
+  await fileSystem.writeText(getUri('live/a.json'), '[]');
+
+  await expect(fileSystem.moveDirectory(getUri('incoming'), getUri('live'))).rejects.toThrow(
+    'already exists'
+  );
 });
 
 test('streams bytes over a longer file and reads a range of them', async () => {
