@@ -10,7 +10,7 @@ import {
 } from './paths';
 import type { PendingWrite } from './queuedRepository';
 import { createStoreAndBakFiles, createStoreFiles } from './storeFile';
-import { ROOT_STORE_NAMES } from './storeSchemas';
+import { ROOT_STORE_NAMES, toStoredMonth } from './storeSchemas';
 
 import type { Job } from '~/types/job';
 
@@ -46,13 +46,16 @@ export async function createFileChange(
     for (const name of getChangedJobStoreNames(jobDetails, previousStores)) {
       await writeStore(getJobStorePath(job.id, name), jobDetails[name]);
     }
-    await writeStore(getMonthPath(job.createdAt), getMonthJobs(nextRecords.jobs, job));
+    await writeStore(
+      getMonthPath(job.createdAt),
+      toStoredMonth(getMonthJobs(nextRecords.jobs, job))
+    );
   }
 
   const deletedJob = deletedJobId && records.jobs.find(({ id }) => id === deletedJobId);
   if (deletedJob) {
     const monthPath = getMonthPath(deletedJob.createdAt);
-    const monthJobs = getMonthJobs(nextRecords.jobs, deletedJob);
+    const monthJobs = toStoredMonth(getMonthJobs(nextRecords.jobs, deletedJob));
     if (monthJobs.length > 0) writtenFiles.push(...createStoreAndBakFiles(monthPath, monthJobs));
     else deletedPaths.push(getBakPath(monthPath), monthPath);
     deletedPaths.push(getJobDirectoryPath(deletedJob.id));

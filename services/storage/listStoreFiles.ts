@@ -1,6 +1,6 @@
 import { FORMAT_PATH, FORMAT_VERSION } from './migrations';
 import { getJobStorePath, getMonthPath, getStorePath } from './paths';
-import { JOB_STORE_NAMES, ROOT_STORE_NAMES } from './storeSchemas';
+import { JOB_STORE_NAMES, ROOT_STORE_NAMES, toStoredMonth } from './storeSchemas';
 
 import type { Job } from '~/types/job';
 import type { JobDetails } from '~/types/jobDetails';
@@ -23,7 +23,7 @@ export function listRecordFiles(records: Records): StoreFile[] {
       path: getStorePath(name),
       text: JSON.stringify(records[name]),
     })),
-    ...[...jobsByPath].map(([path, jobs]) => ({ path, text: JSON.stringify(jobs) })),
+    ...[...jobsByPath].map(([path, jobs]) => ({ path, text: JSON.stringify(toStoredMonth(jobs)) })),
   ];
 }
 

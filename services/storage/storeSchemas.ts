@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { businessProfileSchema } from '~/types/businessProfile';
 import { customerSchema } from '~/types/customer';
-import { jobSchema } from '~/types/job';
+import { type Job, jobSchema } from '~/types/job';
 import { jobStoresSchema } from '~/types/jobDetails';
 import { priceEntrySchema } from '~/types/priceEntry';
 import { templateSchema } from '~/types/template';
@@ -16,7 +16,23 @@ export const rootStoresSchema = z.object({
   personalDictionary: z.array(z.string()),
 });
 
-export const monthSchema = z.array(jobSchema);
+// Every autosave rewrites a month, so the fields that are null in most jobs are left out of it.
+export const monthSchema = z.array(
+  jobSchema.extend({
+    includeNotesInReport: jobSchema.shape.includeNotesInReport.default(null),
+    templateId: jobSchema.shape.templateId.default(null),
+    estimateNumber: jobSchema.shape.estimateNumber.default(null),
+  })
+);
+
+export function toStoredMonth(jobs: Job[]): z.input<typeof monthSchema> {
+  return jobs.map((job) => ({
+    ...job,
+    includeNotesInReport: job.includeNotesInReport ?? undefined,
+    templateId: job.templateId ?? undefined,
+    estimateNumber: job.estimateNumber ?? undefined,
+  }));
+}
 
 export const ROOT_STORE_NAMES = rootStoresSchema.keyof().options;
 export const JOB_STORE_NAMES = jobStoresSchema.keyof().options;

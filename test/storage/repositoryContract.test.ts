@@ -64,6 +64,17 @@ describe.each([
     expect((await repository.readJobDetails('job-1')).lineItems).toEqual([buildLineItem()]);
   });
 
+  test.each([
+    { includeNotesInReport: false, templateId: 'template-1' },
+    { includeNotesInReport: null, templateId: null },
+  ])('keeps the job fields %j when opened again', async (fields) => {
+    await commitJob(fields);
+
+    await repository.open();
+
+    expect(repository.getRecords().jobs).toStrictEqual([buildJob(fields)]);
+  });
+
   test('keeps a store empty after its last record is removed', async () => {
     await repository.commit(() => ({
       jobDetails: buildJobDetails({ lineItems: [buildLineItem()] }),
