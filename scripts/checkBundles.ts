@@ -13,10 +13,13 @@ function readSourcePaths(mapPath: string): string[] {
   return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, mapPath), 'utf8')).sources;
 }
 
-// The Hermes compiler has no build for Arm Linux, and bytecode adds nothing to this check.
-execSync(`npx expo export --source-maps --no-bytecode --output-dir ${OUTPUT_DIRECTORY}`, {
-  stdio: 'inherit',
-});
+// Bytecode and minification add time, and nothing to this check.
+execSync(
+  `npx expo export --source-maps --no-bytecode --no-minify --output-dir ${OUTPUT_DIRECTORY}`,
+  {
+    stdio: 'inherit',
+  }
+);
 
 // The maps of the DOM components' bundles are among these.
 const mapPaths = readdirSync(OUTPUT_DIRECTORY, { recursive: true, encoding: 'utf8' }).filter(
