@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { ConfirmationHost } from './ConfirmationHost';
 import { RecoveryDialog } from './RecoveryDialog';
 
+import { RestoreBackupButton } from '~/components/backup/RestoreBackupButton';
 import { ErrorState } from '~/components/common/ErrorState';
 import { iconFont } from '~/components/common/Icon';
 import { SafeScreen } from '~/components/common/Screen';
@@ -44,8 +45,9 @@ export function StartupGate({ children }: { children: ReactNode }): ReactNode {
             <ErrorState
               title={t('common.startup.failedTitle')}
               error={startup.error}
-              onRetry={startup.retry}
-            />
+              onRetry={startup.retry}>
+              <RestoreBackupButton onRestored={startup.retry} />
+            </ErrorState>
           </ScreenBody>
         </SafeScreen>
       ) : (

@@ -6,6 +6,7 @@ import { JobListEmptyState } from './JobListEmptyState';
 import { JobRow } from './JobRow';
 import { NewJobSheet } from './NewJobSheet';
 
+import { BackupReminder } from '~/components/backup/BackupReminder';
 import { AppText } from '~/components/common/AppText';
 import { Button } from '~/components/common/Button';
 import { EmptyState } from '~/components/common/EmptyState';
@@ -114,6 +115,7 @@ export function JobListScreen(): ReactNode {
         ListHeaderComponent={
           <View className="gap-3">
             <ReceivablesCard />
+            <BackupReminder />
             <SegmentedControl
               label={t('jobs.segments.label')}
               segments={jobStatusSchema.options.map((value) => ({

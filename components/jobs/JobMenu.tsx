@@ -8,21 +8,17 @@ import { Sheet } from '~/components/common/Sheet';
 import { SaveTemplateSheet } from '~/components/templates/SaveTemplateSheet';
 import { useAction } from '~/hooks/useAction';
 import { useAutosave, useRequireSavedJob } from '~/hooks/useAutosave';
-import { useConfirm } from '~/hooks/useConfirm';
+import { useDeleteJob } from '~/hooks/useDeleteJob';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { useNotice } from '~/hooks/useNotice';
-import { useJobDetailsGetter } from '~/hooks/useRecords';
 import { useServices } from '~/hooks/useServices';
 import { duplicateJob } from '~/services/jobCreationService';
-import { deleteJob } from '~/services/jobService';
 
 export function JobMenu({ jobId, onDeleted }: { jobId: string; onDeleted(): void }): ReactNode {
   const { t } = useLocalizer();
   const services = useServices();
   const autosave = useAutosave();
   const requireSavedJob = useRequireSavedJob();
-  const getJobDetails = useJobDetailsGetter(jobId);
-  const confirm = useConfirm();
   const { showSuccess } = useNotice();
   const [openSheet, setOpenSheet] = useState<'menu' | 'template' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -39,27 +35,7 @@ export function JobMenu({ jobId, onDeleted }: { jobId: string; onDeleted(): void
     showSuccess(t('jobs.menu.duplicated'));
   });
 
-  const confirmDeletion = useAction(async () => {
-    closeSheet();
-    const {
-      customerSnapshot: { name },
-      invoice,
-    } = getJobDetails().job;
-    const invoiceMessage = invoice
-      ? ` ${t('jobs.delete.invoiceMessage', { number: invoice.number })}`
-      : '';
-    const isConfirmed = await confirm({
-      title: name ? t('jobs.delete.namedTitle', { name }) : t('jobs.delete.title'),
-      message: `${t('jobs.delete.message')}${invoiceMessage}`,
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await deleteJob(services, jobId);
-    autosave.cancel(jobId);
-    showSuccess(t('jobs.delete.done'));
-    onDeleted();
-  });
+  const deletion = useDeleteJob(jobId, onDeleted);
 
   return (
     <>
@@ -84,7 +60,10 @@ export function JobMenu({ jobId, onDeleted }: { jobId: string; onDeleted(): void
               title={t('jobs.menu.delete')}
               trailing={null}
               isDestructive
-              onPress={confirmDeletion.run}
+              onPress={() => {
+                closeSheet();
+                void deletion.run();
+              }}
             />
           </RowGroup>
         </Sheet>

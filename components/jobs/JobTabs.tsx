@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode, useState, ComponentType } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { InfoTab } from './InfoTab';
 import { type JobTab, JobTabBar } from './JobTabBar';
@@ -10,6 +10,8 @@ import { DocumentsTab } from '~/components/documents/DocumentsTab';
 import { MediaTab } from '~/components/media/MediaTab';
 import { PricingTab } from '~/components/pricing/PricingTab';
 import { useAutosave } from '~/hooks/useAutosave';
+
+const HIDDEN_STYLE = { opacity: 0, pointerEvents: 'none' } as const;
 
 const TAB_COMPONENTS: Record<JobTab, ComponentType<{ jobId: string }>> = {
   info: memo(InfoTab),
@@ -42,14 +44,22 @@ export const JobTabs = memo(function JobTabs({
   return (
     <>
       <JobTabBar selectedTab={selectedTab} onSelect={selectTab} />
-      {mountedTabs.map((tab) => {
-        const Tab = TAB_COMPONENTS[tab];
-        return (
-          <View key={tab} style={{ flex: 1, display: tab === selectedTab ? 'flex' : 'none' }}>
-            <Tab jobId={jobId} />
-          </View>
-        );
-      })}
+      <View className="flex-1">
+        {mountedTabs.map((tab) => {
+          const Tab = TAB_COMPONENTS[tab];
+          const isHidden = tab !== selectedTab;
+          // Under `display: none` a FlashList measures its rows as empty and mounts all of them.
+          return (
+            <View
+              key={tab}
+              role="tabpanel"
+              aria-hidden={isHidden}
+              style={[StyleSheet.absoluteFill, isHidden && HIDDEN_STYLE]}>
+              <Tab jobId={jobId} />
+            </View>
+          );
+        })}
+      </View>
     </>
   );
 });

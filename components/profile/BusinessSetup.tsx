@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { ProfileFields } from './ProfileFields';
 
+import { RestoreBackupButton } from '~/components/backup/RestoreBackupButton';
 import { AppText } from '~/components/common/AppText';
 import { Button } from '~/components/common/Button';
 import { SafeScreen } from '~/components/common/Screen';
@@ -81,6 +82,7 @@ export function BusinessSetup(): ReactNode {
           {t('profile.onboarding.title')}
         </AppText>
         <AppText color="textMuted">{t('profile.onboarding.message')}</AppText>
+        <RestoreBackupButton />
         <ProfileFields control={control} isOnboarding />
       </ScreenBody>
     </SafeScreen>

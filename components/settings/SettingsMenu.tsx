@@ -69,7 +69,7 @@ export function SettingsMenu(): ReactNode {
             />
             <ListRow
               icon="spellcheck"
-              title={t('settings.dictionary')}
+              title={t('spelling.dictionary.title')}
               value={wordCount > 0 ? String(wordCount) : undefined}
               onPress={() => router.navigate('/settings/dictionary')}
             />
