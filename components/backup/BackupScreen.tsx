@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
@@ -44,7 +45,7 @@ function LastBackupCard(): ReactNode {
         />
       </View>
       <AppText variant="label" color="textSecondary">
-        {t('backup.status.message')}
+        {t(lastBackupAt ? 'backup.status.savedMessage' : 'backup.status.message')}
       </AppText>
     </Card>
   );
@@ -54,7 +55,7 @@ export function BackupScreen(): ReactNode {
   const { t, formatByteCount } = useLocalizer();
   const storage = useStorageUsage();
   const { create, shareAgain, runningTask, unsavedFile } = useBackup();
-  const restore = useRestore(storage.retry);
+  const restore = useRestore(() => router.dismissTo('/'));
   const [includesMedia, setIncludesMedia] = useState(true);
   const [isExportOpen, setIsExportOpen] = useState(false);
 

@@ -52,13 +52,16 @@ export function ExportSheet({ onClose }: { onClose(): void }): ReactNode {
   const { exportRange, runningTask } = useAccountantExport();
   const { control, handleSubmit, reset } = useForm<DateRange>({
     resolver: zodResolver(dateRangeSchema),
+    mode: 'onChange',
     defaultValues: getPeriodRange('lastMonth', getCurrentTime()),
   });
   const [startDate, endDate] = useWatch({ control, name: ['startDate', 'endDate'] });
   const range = { startDate, endDate };
   const period = findPeriod(range, getCurrentTime());
   const invoiceCount = jobs.filter((job) => hasInvoiceInRange(job, range)).length;
-  const isEmpty = invoiceCount === 0 && !jobs.some((job) => mayHavePaymentsInRange(job, range));
+  const isReversed = endDate < startDate;
+  const isEmpty =
+    !isReversed && invoiceCount === 0 && !jobs.some((job) => mayHavePaymentsInRange(job, range));
 
   return (
     <Sheet
@@ -69,6 +72,7 @@ export function ExportSheet({ onClose }: { onClose(): void }): ReactNode {
           variant="primary"
           icon="export-variant"
           label={t('backup.export.action')}
+          disabled={isEmpty}
           isPending={exportRange.isPending}
           onPress={handleSubmit(exportRange.run)}
         />
@@ -87,14 +91,16 @@ export function ExportSheet({ onClose }: { onClose(): void }): ReactNode {
         <RangeDateField control={control} name="startDate" />
         <RangeDateField control={control} name="endDate" />
       </Columns>
-      <Banner
-        tone={isEmpty ? 'warning' : 'info'}
-        text={
-          isEmpty
-            ? t('backup.export.empty')
-            : t('backup.export.invoiceCount', { count: invoiceCount })
-        }
-      />
+      {!isReversed && (
+        <Banner
+          tone={isEmpty ? 'warning' : 'info'}
+          text={
+            isEmpty
+              ? t('backup.export.empty')
+              : t('backup.export.invoiceCount', { count: invoiceCount })
+          }
+        />
+      )}
       {runningTask && <TaskDialog title={t('backup.export.progressTitle')} task={runningTask} />}
     </Sheet>
   );

@@ -6,8 +6,14 @@ import { Button } from '~/components/common/Button';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { useRestore } from '~/hooks/useRestore';
 
+type Props = {
+  /** Adds a warning that the restore replaces the data that failed to open. */
+  hasUnreadableData?: boolean;
+  onRestored?(): void;
+};
+
 /** For a phone without usable data: during onboarding, or after the data failed to open. */
-export function RestoreBackupButton({ onRestored }: { onRestored?(): void }): ReactNode {
+export function RestoreBackupButton({ hasUnreadableData, onRestored }: Props): ReactNode {
   const { t } = useLocalizer();
   const restore = useRestore(onRestored);
   return (
@@ -19,7 +25,7 @@ export function RestoreBackupButton({ onRestored }: { onRestored?(): void }): Re
         isPending={restore.isPending}
         onPress={restore.chooseFile}
       />
-      <RestoreOverlays restore={restore} />
+      <RestoreOverlays restore={restore} hasUnreadableData={hasUnreadableData} />
     </>
   );
 }

@@ -9,14 +9,23 @@ import { useLocalizer } from '~/hooks/useLocalizer';
 import type { Restore } from '~/hooks/useRestore';
 import { getErrorText } from '~/utils/userError';
 
-export function RestoreOverlays({ restore }: { restore: Restore }): ReactNode {
+type Props = { restore: Restore; hasUnreadableData?: boolean };
+
+export function RestoreOverlays({ restore, hasUnreadableData }: Props): ReactNode {
   const { t } = useLocalizer();
   const { step, runningTask, confirm, dismiss } = restore;
 
   if (runningTask)
     return <TaskDialog title={t('backup.restore.progressTitle')} task={runningTask} />;
   if (step.name === 'confirming') {
-    return <RestoreSheet manifest={step.manifest} onConfirm={confirm} onClose={dismiss} />;
+    return (
+      <RestoreSheet
+        manifest={step.manifest}
+        hasUnreadableData={hasUnreadableData}
+        onConfirm={confirm}
+        onClose={dismiss}
+      />
+    );
   }
   if (step.name === 'failed') {
     return (

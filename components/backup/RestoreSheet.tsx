@@ -26,6 +26,7 @@ import type { Records } from '~/types/records';
 
 type Props = {
   manifest: BackupManifest;
+  hasUnreadableData?: boolean;
   onConfirm(counters: DocumentCounters): void;
   onClose(): void;
 };
@@ -43,7 +44,12 @@ function getReplacementWarning(
   return count === 0 ? warning : `${warning} ${t('backup.restore.newerJobs', { count })}`;
 }
 
-export function RestoreSheet({ manifest, onConfirm, onClose }: Props): ReactNode {
+export function RestoreSheet({
+  manifest,
+  hasUnreadableData,
+  onConfirm,
+  onClose,
+}: Props): ReactNode {
   const { t } = useLocalizer();
   const records = useRecords((currentRecords) => currentRecords);
   const hasData = records.profile !== null;
@@ -81,6 +87,7 @@ export function RestoreSheet({ manifest, onConfirm, onClose }: Props): ReactNode
       {hasData && (
         <Banner tone="warning" text={getReplacementWarning(t, records, manifest.createdAt)} />
       )}
+      {hasUnreadableData && <Banner tone="warning" text={t('backup.restore.replacesUnreadable')} />}
       {!manifest.includesMedia && <Banner tone="info" text={t('backup.restore.withoutMedia')} />}
       <AppText role="heading" variant="strong">
         {t('backup.restore.numbersTitle')}

@@ -4,7 +4,10 @@ import { buildJob, buildJobDetails } from '~/test/support/builders';
 test('backup, restore and export', async ({ app, page, t, capture }) => {
   const press = (name: string) => page.getByRole('button', { name }).last().click();
   await app.open({ dataset: 'sample', path: '/settings/backup' });
-  await page.getByText(/MB/).first().waitFor();
+  await page
+    .getByText(/\d [kM]B/)
+    .first()
+    .waitFor();
   await capture('backup');
 
   await app.setSettings({ fileWriteMode: 'hang' });

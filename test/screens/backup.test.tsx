@@ -136,6 +136,17 @@ test('the export shares the chosen dates', async () => {
   ]);
 });
 
+test('the export refuses an end date before the start date', async () => {
+  const { datePicker } = await openBackupScreen();
+  await press(/^Export for your accountant/);
+
+  await press(/^From,/);
+  await act(async () => datePicker.pickDate('2027-01-09'));
+  await press('Export');
+
+  expect(screen.getByText('Choose a date on or after the first one.')).toBeVisible();
+});
+
 test('the reminder appears after 30 days and can be dismissed', async () => {
   const services = await createSampleServices();
   services.setCurrentTime('2027-02-01T12:00:00.000Z');
