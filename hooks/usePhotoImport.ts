@@ -50,7 +50,7 @@ export function usePhotoImport(
   const [progress, setProgress] = useState<ImportProgress | null>(null);
   const controllerRef = useRef<AbortController | null>(null);
 
-  const { run: addPhotos } = useAction(async (source: PhotoSource) => {
+  async function pickAndImport(source: PhotoSource): Promise<void> {
     const picked = await pickPhotos(services, jobId, source);
     if (picked.status === 'denied') onDenied(source);
     if (picked.status !== 'picked') return;
@@ -61,8 +61,13 @@ export function usePhotoImport(
       signal: controllerRef.current.signal,
       onProgress: (processedCount) => setProgress({ source, processedCount, totalCount }),
     });
-    setProgress(null);
     showImportNotice(result, t('media.import.added', { count: totalCount }));
+  }
+
+  const { run: addPhotos } = useAction((source: PhotoSource) => {
+    // The picker closes before it has copied a large selection, so progress starts at the tap.
+    setProgress({ source, processedCount: 0, totalCount: 0 });
+    return pickAndImport(source).finally(() => setProgress(null));
   });
 
   return { progress, addPhotos, cancel: () => controllerRef.current?.abort() };

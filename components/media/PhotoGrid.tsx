@@ -10,15 +10,15 @@ import { Button } from '~/components/common/Button';
 import { Section } from '~/components/common/Section';
 import { GUTTER } from '~/constants/theme';
 import { useAction } from '~/hooks/useAction';
+import { useCompactLayout } from '~/hooks/useCompactLayout';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { useJobDetails } from '~/hooks/useRecords';
 import { useServices } from '~/hooks/useServices';
 import { setAllPhotosIncluded } from '~/services/photoService';
 
-const COLUMN_COUNT = 3;
 const TILE_MARGIN = 4;
 /** Showing only the latest photos keeps the buttons and the audio notes within reach. */
-const COLLAPSED_PHOTO_COUNT = 9;
+const COLLAPSED_ROW_COUNT = 3;
 
 type Props = {
   jobId: string;
@@ -31,9 +31,12 @@ export function PhotoGrid({ jobId, children }: Props): ReactNode {
   const services = useServices();
   const photos = useJobDetails(jobId, (details) => details.photos);
   const [isExpanded, setIsExpanded] = useState(false);
+  // On a narrow screen the checkbox would cover the center of a third-width tile.
+  const columnCount = useCompactLayout() ? 2 : 3;
+  const collapsedCount = COLLAPSED_ROW_COUNT * columnCount;
 
   const totalCount = photos.length;
-  const firstIndex = isExpanded ? 0 : Math.max(0, totalCount - COLLAPSED_PHOTO_COUNT);
+  const firstIndex = isExpanded ? 0 : Math.max(0, totalCount - collapsedCount);
   const includedCount = photos.filter((photo) => photo.includeInReport).length;
   const areAllIncluded = includedCount === totalCount;
   const toggleAll = useAction(() => setAllPhotosIncluded(services, jobId, !areAllIncluded));
@@ -57,7 +60,7 @@ export function PhotoGrid({ jobId, children }: Props): ReactNode {
         </AppText>
       }>
       <View className="-mt-3 flex-row flex-wrap items-center justify-between gap-x-3">
-        {totalCount > COLLAPSED_PHOTO_COUNT ? (
+        {totalCount > collapsedCount ? (
           <Button
             variant="text"
             isSmall
@@ -86,7 +89,7 @@ export function PhotoGrid({ jobId, children }: Props): ReactNode {
   return (
     <FlashList
       data={photos.slice(firstIndex)}
-      numColumns={COLUMN_COUNT}
+      numColumns={columnCount}
       keyExtractor={(photo) => photo.id}
       renderItem={({ item, index }) => (
         <View style={{ padding: TILE_MARGIN }}>
