@@ -130,12 +130,12 @@ figure { width: 48.8%; }
   display: flex;
   align-items: center;
   justify-content: center;
-  height: 256px;
+  height: 236px;
   border-radius: 8px;
   background: ${colors.fill};
   color: ${colors.textMuted};
 }
-.frame img { max-width: 100%; max-height: 256px; }
+.frame img { max-width: 100%; max-height: 236px; }
 figcaption { margin-top: 6px; font-size: 12px; }
 .stage {
   margin-right: 3px;
