@@ -92,3 +92,8 @@ div[role='dialog'] {
   display: flex !important;
   visibility: hidden;
 }
+
+/* A hidden job tab is only transparent, so a browser would still move focus into it. */
+[role='tabpanel'][aria-hidden='true'] {
+  visibility: hidden;
+}
