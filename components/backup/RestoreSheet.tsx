@@ -20,8 +20,8 @@ import {
 import { createDocumentSettingsSchema, parseSequenceNumber } from '~/domain/documentSettings';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { useRecords } from '~/hooks/useRecords';
-import type { BackupManifest } from '~/services/backup/manifest';
 import type { Translate } from '~/locales';
+import type { BackupManifest } from '~/services/backup/manifest';
 import type { Records } from '~/types/records';
 
 type Props = {
