@@ -28,7 +28,6 @@ export type PaymentTarget = {
 type PaymentForm = {
   form: UseFormReturn<PaymentFields>;
   amountDue: string;
-  isPending: boolean;
   setAmount(amount: string): void;
   save(): void;
   saveInFull(): void;
@@ -55,7 +54,7 @@ export function usePaymentForm(target: PaymentTarget, onClose: () => void): Paym
     },
   });
   // One action for every button, so that no two of them can run at once.
-  const { run, isPending } = useAction(async (task: () => Promise<void>) => task());
+  const { run } = useAction(async (task: () => Promise<void>) => task());
 
   async function confirmAmount(amount: string): Promise<boolean> {
     const credit = calculateNewCredit(total, job.amountPaid, payment?.amount ?? '0', amount);
@@ -106,7 +105,6 @@ export function usePaymentForm(target: PaymentTarget, onClose: () => void): Paym
   return {
     form,
     amountDue,
-    isPending,
     setAmount,
     save: () => run(save),
     saveInFull: () => run(saveInFull),

@@ -21,7 +21,7 @@ type Props = { target: PaymentTarget; onClose(): void };
 export function PaymentSheet({ target, onClose }: Props): ReactNode {
   const { job, payment } = target;
   const { t, formatMoney, getCurrencySymbol } = useLocalizer();
-  const { form, amountDue, isPending, setAmount, save, saveInFull, requestDelete } = usePaymentForm(
+  const { form, amountDue, setAmount, save, saveInFull, requestDelete } = usePaymentForm(
     target,
     onClose
   );
@@ -40,7 +40,7 @@ export function PaymentSheet({ target, onClose }: Props): ReactNode {
           onPress={saveInFull}
         />
       )}
-      <Button variant="primary" label={t('payments.save')} isPending={isPending} onPress={save} />
+      <Button variant="primary" label={t('payments.save')} onPress={save} />
     </>
   );
 

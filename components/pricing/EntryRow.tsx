@@ -17,13 +17,11 @@ type Props = {
   subtitle: string;
   /** Formatted text. */
   amount: string;
-  /** Makes the row a radio button. */
-  isSelected?: boolean;
   onPress?(): void;
 };
 
 /** A line item, a suggested price or a payment: what it is, and its amount. */
-export function EntryRow({ icon, title, subtitle, amount, isSelected, onPress }: Props): ReactNode {
+export function EntryRow({ icon, title, subtitle, amount, onPress }: Props): ReactNode {
   const isStacked = useCompactLayout() || amount.length > MAX_INLINE_AMOUNT_LENGTH;
   const label = `${title}, ${subtitle}, ${amount}`;
   const content = (
@@ -54,12 +52,7 @@ export function EntryRow({ icon, title, subtitle, amount, isSelected, onPress }:
     );
   }
   return (
-    <Touchable
-      role={isSelected === undefined ? 'button' : 'radio'}
-      aria-checked={isSelected}
-      label={label}
-      onPress={onPress}
-      className={ROW_CLASSES}>
+    <Touchable label={label} onPress={onPress} className={ROW_CLASSES}>
       {content}
     </Touchable>
   );

@@ -1,7 +1,7 @@
 import { memo, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { LineItemList } from './LineItemList';
+import { AllItemsSheet } from './AllItemsSheet';
 import { LineItemRow } from './LineItemRow';
 import { LineItemSheet } from './LineItemSheet';
 import { ReorderSheet } from './ReorderSheet';
@@ -11,7 +11,6 @@ import { Button } from '~/components/common/Button';
 import { RowGroup } from '~/components/common/Card';
 import { IconTile } from '~/components/common/IconTile';
 import { ListRow } from '~/components/common/ListRow';
-import { Sheet } from '~/components/common/Sheet';
 import { assertLineItemCount, type LineItemActions } from '~/domain/lineItems';
 import { useAction } from '~/hooks/useAction';
 import { useLocalizer } from '~/hooks/useLocalizer';
@@ -102,9 +101,12 @@ export const LineItemCard = memo(function LineItemCard({
         )}
       </RowGroup>
       {listSheet === 'all' && (
-        <Sheet title={t('pricing.items.allTitle')} isFullHeight onClose={closeListSheet}>
-          <LineItemList items={items} currency={currency} onPressItem={editItem} />
-        </Sheet>
+        <AllItemsSheet
+          items={items}
+          currency={currency}
+          onEdit={editItem}
+          onClose={closeListSheet}
+        />
       )}
       {listSheet === 'reorder' && <ReorderSheet {...listProps} onClose={closeListSheet} />}
       {editedIndex !== null && (

@@ -17,7 +17,6 @@ type Props = {
   item: LineItemFields;
   index: number;
   currency: string;
-  isSelected?: boolean;
   onPress?(index: number): void;
 };
 
@@ -25,7 +24,6 @@ export const LineItemRow = memo(function LineItemRow({
   item,
   index,
   currency,
-  isSelected,
   onPress,
 }: Props): ReactNode {
   const { t, formatDecimal, formatMoney } = useLocalizer();
@@ -36,11 +34,10 @@ export const LineItemRow = memo(function LineItemRow({
   ];
   return (
     <EntryRow
-      icon={isSelected ? 'swap-vertical' : LINE_ITEM_ICONS[item.kind]}
+      icon={LINE_ITEM_ICONS[item.kind]}
       title={item.description}
       subtitle={details.filter(Boolean).join(' · ')}
       amount={formatMoney(calculateLineTotal(item), currency)}
-      isSelected={isSelected}
       onPress={onPress && (() => onPress(index))}
     />
   );

@@ -24,6 +24,7 @@ export function PricingFooter({
 }: Props): ReactNode {
   const { t } = useLocalizer();
   const isCompact = useCompactLayout();
+  const buttonClasses = isCompact ? 'shrink grow' : 'flex-1';
   return (
     <>
       <AmountDueCard
@@ -33,14 +34,14 @@ export function PricingFooter({
       />
       {/* Stacked buttons would leave no room for the fields above an open keyboard. */}
       <View className="flex-row gap-3">
-        <Button label={t('payments.record')} onPress={onRecordPayment} className="flex-1" />
+        <Button label={t('payments.record')} onPress={onRecordPayment} className={buttonClasses} />
         <Button
           variant="primary"
           icon={isCompact ? undefined : 'file-document-outline'}
           label={t('common.documentKinds.invoice')}
           disabled={!hasItems}
           onPress={onOpenInvoice}
-          className="flex-1"
+          className={buttonClasses}
         />
       </View>
     </>

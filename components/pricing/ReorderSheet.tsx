@@ -1,8 +1,7 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { LineItemList } from './LineItemList';
+import { ReorderList } from './ReorderList';
 
 import { AppText } from '~/components/common/AppText';
 import { Button } from '~/components/common/Button';
@@ -32,7 +31,6 @@ type Props = {
 export function ReorderSheet({ items, currency, actions, onClose }: Props): ReactNode {
   const { t } = useLocalizer();
   const { haptics } = useServices();
-  const listRef = useRef<FlashListRef<LineItemFields>>(null);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
 
   const moveItem = useAction(async (fromIndex: number, toIndex: number) => {
@@ -40,12 +38,6 @@ export function ReorderSheet({ items, currency, actions, onClose }: Props): Reac
     haptics.playSelection();
     setSelectedIndex(toIndex);
   });
-
-  // Runs once the list has the new order, so that it scrolls to the moved row's position.
-  useEffect(() => {
-    if (selectedIndex === null) return;
-    void listRef.current?.scrollToIndex({ index: selectedIndex, viewPosition: 0.5 });
-  }, [selectedIndex]);
 
   const moveButtons = MOVES.map(({ name, icon, offset }) => {
     const fromIndex = selectedIndex ?? 0;
@@ -79,12 +71,11 @@ export function ReorderSheet({ items, currency, actions, onClose }: Props): Reac
           ? t('pricing.reorder.instructions')
           : t('pricing.reorder.position', { position: selectedIndex + 1, total: items.length })}
       </AppText>
-      <LineItemList
-        ref={listRef}
+      <ReorderList
         items={items}
         currency={currency}
         selectedIndex={selectedIndex}
-        onPressItem={setSelectedIndex}
+        onSelect={setSelectedIndex}
       />
     </Sheet>
   );

@@ -47,6 +47,7 @@ test('line items', async ({ app, page, t, capture }) => {
     path: getPricingPath('job-1'),
   });
   await page.getByText(t('pricing.items.emptyTitle')).waitFor();
+  await page.getByText(t('pricing.tax.hint')).scrollIntoViewIfNeeded();
   await capture('pricing-empty');
 
   await pressButton(page, t('pricing.items.add'));
@@ -100,6 +101,7 @@ test('a long job with large amounts', async ({ app, page, t, capture }) => {
   await pressButton(page, t('pricing.reorder.action'));
   await page.getByRole('radio', { name: /^Fitting 3,/ }).click();
   await pressButton(page, t('pricing.reorder.toBottom'));
+  await page.getByText(t('pricing.reorder.position', { position: 500, total: 500 })).waitFor();
   await expect(page.getByRole('radio', { name: /^Fitting 3,/ })).toBeInViewport();
   await capture('pricing-reorder');
 });
