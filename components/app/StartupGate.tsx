@@ -46,7 +46,7 @@ export function StartupGate({ children }: { children: ReactNode }): ReactNode {
               title={t('common.startup.failedTitle')}
               error={startup.error}
               onRetry={startup.retry}>
-              <RestoreBackupButton onRestored={startup.retry} />
+              <RestoreBackupButton hasUnreadableData onRestored={startup.retry} />
             </ErrorState>
           </ScreenBody>
         </SafeScreen>
