@@ -4,6 +4,8 @@ import { foldText } from './search';
 import type { Customer, CustomerFields } from '~/types/customer';
 import type { Job } from '~/types/job';
 
+const MAX_SUGGESTION_COUNT = 3;
+
 function normalizeName(name: string): string {
   return foldText(name).replace(/\s+/g, ' ').trim();
 }
@@ -36,6 +38,21 @@ export function findMatchingCustomer(
   return customers.find(
     (customer) => hasSameContact(customer, fields) && hasSameName(customer, fields)
   );
+}
+
+/** Returns the last customers in whose name every typed word starts a word: "ana" is not "Diana". */
+export function selectSuggestions(customers: Customer[], typedName: string): Customer[] {
+  const splitWords = (name: string): string[] => foldText(name).split(/[\s,(-]+/);
+  const typedWords = splitWords(typedName);
+  const suggestions: Customer[] = [];
+  for (const customer of [...customers].reverse()) {
+    const words = splitWords(customer.name);
+    if (typedWords.every((typedWord) => words.some((word) => word.startsWith(typedWord)))) {
+      suggestions.push(customer);
+      if (suggestions.length === MAX_SUGGESTION_COUNT) break;
+    }
+  }
+  return suggestions;
 }
 
 /** A link survives a corrected name or a new phone, but not the replacement of both. */

@@ -4,12 +4,12 @@ import { useRecords } from './useRecords';
 import { type SearchResult, useSearch } from './useSearch';
 
 import { sortCustomers } from '~/domain/customerDirectory';
+import { selectSuggestions } from '~/domain/customerMatching';
 import { getCustomerSearchFields } from '~/domain/searchFields';
 import { createSearchIndex } from '~/domain/searchIndex';
 import type { Customer } from '~/types/customer';
 
 const MIN_SUGGESTION_NAME_LENGTH = 2;
-const MAX_SUGGESTION_COUNT = 3;
 
 const customerSearchIndex = createSearchIndex<Customer>(getCustomerSearchFields);
 const nameSearchIndex = createSearchIndex<Customer>(({ name }) => [name]);
@@ -30,5 +30,5 @@ export function useCustomerSuggestions(name: string): Customer[] {
   const customers = useRecords((records) => records.customers);
   const query = name.trim().length >= MIN_SUGGESTION_NAME_LENGTH ? name : '';
   const { matches, matchedQuery } = useSearch(nameSearchIndex, customers, query);
-  return query && matchedQuery ? matches.slice(-MAX_SUGGESTION_COUNT).reverse() : [];
+  return query && matchedQuery ? selectSuggestions(matches, matchedQuery) : [];
 }

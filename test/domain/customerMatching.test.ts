@@ -1,4 +1,4 @@
-import { resolveCustomer } from '~/domain/customerMatching';
+import { resolveCustomer, selectSuggestions } from '~/domain/customerMatching';
 import { buildCustomer, buildCustomerFields, buildJob } from '~/test/support/builders';
 
 const NEW_RECORD = { id: 'customer-new', createdAt: '2027-01-10T12:00:00.000Z' };
@@ -47,4 +47,23 @@ test('drops the picked customer when the name and the phone were both replaced',
   const snapshot = { name: 'Tom Lee', phone: '(512) 555-0199' };
 
   expect(resolveSnapshot(snapshot, 'customer-1').customerId).toBe('customer-new');
+});
+
+describe('selectSuggestions', () => {
+  function suggestNames(names, typedName) {
+    const savedCustomers = names.map((name) => buildCustomer({ name }));
+    return selectSuggestions(savedCustomers, typedName).map(({ name }) => name);
+  }
+
+  test('matches the start of a word only', () => {
+    expect(suggestNames(['Diana Cruz', 'María-Ana Ruiz'], 'ana')).toEqual(['María-Ana Ruiz']);
+  });
+
+  test('offers the three latest customers', () => {
+    expect(suggestNames(['Ana A', 'Ana B', 'Ana C', 'Ana D'], 'ana')).toEqual([
+      'Ana D',
+      'Ana C',
+      'Ana B',
+    ]);
+  });
 });
