@@ -96,3 +96,11 @@ test('refuses an empty drawing', async () => {
     saveSignature(createDocumentServices(), 'job-1', 'estimate', { ...INPUT, pngBase64: '' })
   ).rejects.toMatchObject({ translationKey: 'signature.errors.empty' });
 });
+
+test('the stored hash keeps its format, which signatures on phones depend on', async () => {
+  const { repository } = await createSignedServices();
+
+  expect((await repository.readJobDetails('job-1')).signatures).toMatchObject([
+    { signedContentHash: 'fdfc1b6ffe1a7ab22c35b5d4b286c33d8e9c0671c304337d3e872a0c451a6f1a' },
+  ]);
+});
