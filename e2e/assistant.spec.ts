@@ -1,7 +1,6 @@
-import type { Page } from '@playwright/test';
-
 import type { OpenOptions } from './support/appDriver';
 import { expect, test } from './support/assistantServer';
+import { pressButton } from './support/controls';
 import { readPdf } from './support/pdf';
 
 import { buildJob, buildJobDetails } from '~/test/support/builders';
@@ -13,10 +12,6 @@ const NOTES_TAB: OpenOptions = {
   path: '/jobs/job-1?tab=notes',
   changes: [{ jobDetails: buildJobDetails({ job: buildJob({ notes: NOTES }) }) }],
 };
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 test('notes become a report through the server and its model', async ({
   app,
@@ -83,19 +78,28 @@ test('a request over the quota in PostgreSQL says when to try again', async ({
   expect(model.requests).toHaveLength(1);
 });
 
-test('with the assistant off, the app sends no request', async ({ app, page, model, baseURL }) => {
+test('the app sends no request until the assistant is turned on', async ({
+  app,
+  page,
+  apiUrl,
+  baseURL,
+}) => {
   const requestedOrigins = new Set<string>();
   page.on('request', (request) => {
     if (request.url().startsWith('http')) requestedOrigins.add(new URL(request.url()).origin);
   });
-  await app.open({ ...NOTES_TAB, settings: { apiUrl: model.url } });
+  await app.open({ ...NOTES_TAB, settings: { apiUrl } });
 
   await pressButton(page, 'Write a draft');
   await page.getByLabel('Text', { exact: true }).fill('Replaced the water heater.');
   await pressButton(page, 'Save');
   await pressButton(page, 'Assistant');
   await pressButton(page, 'Open Settings');
-  await expect(page.getByRole('switch', { name: 'Use the assistant' })).not.toBeChecked();
-
+  await page.getByRole('switch', { name: 'Use the assistant' }).click();
+  await pressButton(page, 'Back');
   expect([...requestedOrigins]).toEqual([baseURL]);
+
+  await pressButton(page, 'Assistant');
+
+  await expect.poll(() => [...requestedOrigins]).toEqual([baseURL, apiUrl]);
 });

@@ -38,26 +38,28 @@ export function AssistantSettingsScreen(): ReactNode {
           />
         </RowGroup>
         {serverHost ? (
-          <Banner
-            tone="info"
-            icon="cloud-upload-outline"
-            text={t('assistant.settings.destination', { host: serverHost })}
-          />
+          <>
+            <Banner
+              tone="info"
+              icon="cloud-upload-outline"
+              text={t('assistant.settings.destination', { host: serverHost })}
+            />
+            <Section title={t('assistant.settings.howItWorks')}>
+              <RowGroup>
+                {TOPICS.map(({ key, icon }) => (
+                  <ListRow
+                    key={key}
+                    icon={icon}
+                    title={t(`assistant.settings.${key}.title`)}
+                    subtitle={t(`assistant.settings.${key}.message`)}
+                  />
+                ))}
+              </RowGroup>
+            </Section>
+          </>
         ) : (
           <Banner tone="warning" text={t('assistant.errors.notConfigured.message')} />
         )}
-        <Section title={t('assistant.settings.howItWorks')}>
-          <RowGroup>
-            {TOPICS.map(({ key, icon }) => (
-              <ListRow
-                key={key}
-                icon={icon}
-                title={t(`assistant.settings.${key}.title`)}
-                subtitle={t(`assistant.settings.${key}.message`)}
-              />
-            ))}
-          </RowGroup>
-        </Section>
       </ScreenBody>
     </Screen>
   );

@@ -59,7 +59,12 @@ export function AssistantSheet({ jobId, source, onClose }: Props): ReactNode {
       onClose={onClose}
       footer={
         !availability.error && (
-          <RequestFooter request={request} isChecking={availability.isChecking} onSend={send} />
+          <RequestFooter
+            control={form.control}
+            request={request}
+            isChecking={availability.isChecking}
+            onSend={send}
+          />
         )
       }>
       {availability.error ? (

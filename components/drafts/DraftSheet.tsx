@@ -56,6 +56,7 @@ export function DraftSheet({ jobId, draft, onClose }: Props): ReactNode {
         control={control}
         name="body"
         label={t('assistant.drafts.body')}
+        placeholder={t('assistant.drafts.placeholder')}
         hint={kind === 'report' ? t('assistant.drafts.reportHint') : undefined}
         minLineCount={6}
       />

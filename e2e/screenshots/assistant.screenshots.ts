@@ -1,14 +1,43 @@
-import type { Page } from '@playwright/test';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
 
 import { CANNED_RESULTS } from '~/dev/fakeAssistant';
 import type { OpenOptions } from '~/e2e/support/appDriver';
-import { test } from '~/e2e/support/scenes';
+import { pressButton } from '~/e2e/support/controls';
+import { E2E_PORT } from '~/e2e/support/ports';
+import { test as sceneTest } from '~/e2e/support/scenes';
 import { buildJob, buildJobDetails } from '~/test/support/builders';
 import { buildWritingDraft } from '~/test/support/draftBuilders';
 import type { WritingDraft } from '~/types/writingDraft';
 
 const NOTES =
   'cambie el boiler de 40 gal. puse Rheem XG40T06EC36U1 y flex de 3/4". el viejo estava liqueando por abajo. $1,285.00 con labor, dejo $500 de deposito';
+
+/** Answers every request with `reply`, or never while it is null. */
+type FakeServer = { url: string; reply: { status: number; body?: object } | null };
+
+const FAKE_SERVER_PORT = E2E_PORT + 1;
+const REPLY_HEADERS = {
+  'Access-Control-Allow-Origin': '*',
+  'Access-Control-Allow-Headers': '*',
+  'Access-Control-Expose-Headers': '*',
+  'Retry-After': '20000',
+};
+
+const test = sceneTest.extend<{ fakeServer: FakeServer }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
+  async fakeServer({}, provide) {
+    const fakeServer: FakeServer = { url: `http://127.0.0.1:${FAKE_SERVER_PORT}`, reply: null };
+    const server = createServer((request, response) => {
+      const reply = request.method === 'OPTIONS' ? { status: 204, body: {} } : fakeServer.reply;
+      if (reply) response.writeHead(reply.status, REPLY_HEADERS).end(JSON.stringify(reply.body));
+    });
+    await once(server.listen(FAKE_SERVER_PORT, '127.0.0.1'), 'listening');
+    await provide(fakeServer);
+    server.closeAllConnections();
+    server.close();
+  },
+});
 
 function createNotesTab(writingDrafts: WritingDraft[] = []): OpenOptions {
   return {
@@ -17,10 +46,6 @@ function createNotesTab(writingDrafts: WritingDraft[] = []): OpenOptions {
     preferences: { assistantEnabled: true },
     settings: { assistantMode: 'succeed' },
   };
-}
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 test('assistant request and result', async ({ app, page, t, capture, language }) => {
@@ -33,6 +58,8 @@ test('assistant request and result', async ({ app, page, t, capture, language })
   await pressButton(page, t('assistant.request.send'));
   await page.getByText(t('assistant.request.textRequired')).scrollIntoViewIfNeeded();
   await capture('assistant-request-empty');
+  await sourceField.fill(`${NOTES}\n`.repeat(70));
+  await capture('assistant-request-too-long');
   await sourceField.fill(NOTES);
 
   await app.setSettings({ assistantMode: 'refuse' });
@@ -49,40 +76,38 @@ test('assistant request and result', async ({ app, page, t, capture, language })
   await capture('assistant-result-changed');
 });
 
-test('assistant server states', async ({ app, page, t, capture, baseURL }) => {
-  const apiUrl = `${baseURL}/api`;
-  await app.open({ ...createNotesTab(), settings: { apiUrl } });
+test('assistant server states', async ({ app, page, t, capture, fakeServer }) => {
+  await app.open({ ...createNotesTab(), settings: { apiUrl: fakeServer.url } });
 
-  await page.route(`${apiUrl}/health`, (route) => route.abort());
+  fakeServer.reply = { status: 502 };
   await pressButton(page, t('assistant.title'));
   await page.getByText(t('assistant.errors.unreachable.title')).waitFor();
   await capture('assistant-unreachable');
 
   for (const assistant of ['not_configured', 'unavailable', 'available']) {
-    await page.route(`${apiUrl}/health`, (route) => route.fulfill({ json: { assistant } }));
+    fakeServer.reply = { status: 200, body: { assistant } };
     await pressButton(page, t('common.actions.retry'));
     if (assistant !== 'available') await capture(`assistant-${assistant.replace('_', '-')}`);
   }
 
-  await page.route(`${apiUrl}/assistant`, (route) =>
-    route.fulfill({ status: 429, headers: { 'Retry-After': '20000' } })
-  );
+  await page.getByRole('button', { name: t('assistant.request.send') }).waitFor();
+  fakeServer.reply = { status: 429 };
   await pressButton(page, t('assistant.request.send'));
   await capture('assistant-rate-limited');
 
-  await page.route(`${apiUrl}/assistant`, () => {});
+  fakeServer.reply = null;
   await pressButton(page, t('assistant.request.send'));
   await capture('assistant-writing');
   await page.getByText(t('assistant.errors.timeout.title')).waitFor({ timeout: 30_000 });
   await capture('assistant-timeout');
   await pressButton(page, t('common.actions.close'));
 
-  await page.route(`${apiUrl}/health`, () => {});
   await pressButton(page, t('assistant.title'));
   await capture('assistant-connecting');
   await pressButton(page, t('common.actions.close'));
 
   await app.setSettings({ isOffline: true });
+  await page.getByText(t('assistant.errors.offline.title')).scrollIntoViewIfNeeded();
   await capture('assistant-button-offline');
   await pressButton(page, t('assistant.title'));
   await capture('assistant-offline');

@@ -18,8 +18,7 @@ const MODEL_PORT = E2E_PORT + 2;
 const STARTUP_TIMEOUT_MS = 60_000;
 
 export const test = appTest.extend<{ model: Model; apiUrl: string }>({
-  // Playwright reads a fixture's dependencies from this pattern, so it has to be present.
-  // eslint-disable-next-line no-empty-pattern
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
   async model({}, provide) {
     const model: Model = { url: `http://127.0.0.1:${MODEL_PORT}`, reply: 'Done.', requests: [] };
     const server = createServer(async (request, response) => {

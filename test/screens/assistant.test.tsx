@@ -99,6 +99,16 @@ describe('request', () => {
     ]);
   });
 
+  test('a text over the limit says how much to trim and cannot be sent', async () => {
+    await openNotes();
+    await press('Assistant');
+
+    await typeText('Text to send', 'x'.repeat(10_025));
+
+    expect(screen.getByText(/25 characters over/)).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Send to assistant' })).toBeDisabled();
+  });
+
   test('Translate defaults to the other language', async () => {
     await openNotes();
     await press('Assistant');
