@@ -37,7 +37,7 @@ function UsageBreakdown({ usage }: { usage: StorageUsage }): ReactNode {
       {freeByteCount !== null && freeByteCount < LOW_FREE_BYTE_COUNT && (
         <Banner tone="warning" text={t('about.storage.low')} />
       )}
-      <Card isTinted>
+      <Card isTinted accessible tabIndex={0}>
         <View>
           <AppText variant="label" color="textMuted">
             {t('about.storage.used')}

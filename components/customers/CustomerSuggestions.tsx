@@ -28,7 +28,6 @@ export function CustomerSuggestions({ name, onSelect }: Props): ReactNode {
             accessibilityHint={summary}
             onPress={() => onSelect(customer)}
             className="flex-row items-center gap-3 py-1.5">
-            <Icon name="account-outline" color="accentText" />
             <View className="flex-1">
               <AppText variant="medium" numberOfLines={1}>
                 {customer.name}
