@@ -83,6 +83,19 @@ test('onboarding restores a backup and continues in its language', async () => {
   expect(services.repository.getRecords().jobs).toHaveLength(2);
 });
 
+test('data that does not open can be replaced with a backup', async () => {
+  const services = await createSampleServices();
+  setPickedFile(services, await createBackupBytes(services));
+  services.fileSystem.writeBytes('file:///documents/data/customers.json', '');
+  services.fileSystem.writeBytes('file:///documents/data/customers.json.bak', '');
+  await renderApp(services);
+
+  await press('Restore a backup');
+  await press('Restore');
+
+  expect(await screen.findByRole('heading', { name: 'Jobs' })).toBeVisible();
+});
+
 test('a restore says what it will replace', async () => {
   await openRestoreSheet();
 
