@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { findChangedValues } from '~/domain/changedValues';
 import { notes } from '~/test/fixtures/fieldNotes.json';
