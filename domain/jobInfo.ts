@@ -76,21 +76,33 @@ export function findRejectedFields(status: Job['status'], input: JobInfo): JobIn
   return INFO_FIELDS.filter((field) => issues.some((issue) => issue.path[0] === field));
 }
 
+/** Returns `input`, trimmed, with the value of `fallbackInfo` in each field that is rejected. */
+export function replaceRejectedFields(
+  status: Job['status'],
+  input: JobInfo,
+  fallbackInfo: JobInfo
+): JobInfo {
+  const rejectedFields = findRejectedFields(status, input);
+  const info = { ...fallbackInfo };
+  for (const field of INFO_FIELDS) {
+    if (!rejectedFields.includes(field)) info[field] = input[field].trim();
+  }
+  if (status !== 'draft' && !hasValidContact(info)) {
+    info.phone = fallbackInfo.phone;
+    info.email = fallbackInfo.email;
+  }
+  return info;
+}
+
 /** Applies `input` to `job`; a rejected field keeps its stored value. */
 export function applyJobInfo(
   job: Job,
   input: JobInfo
 ): Pick<Job, 'customerSnapshot' | 'trade' | 'serviceType' | 'workDetails'> {
-  const storedInfo = getJobInfo(job);
-  const rejectedFields = findRejectedFields(job.status, input);
-  const info = { ...storedInfo };
-  for (const field of INFO_FIELDS) {
-    if (!rejectedFields.includes(field)) info[field] = input[field].trim();
-  }
-  if (job.status !== 'draft' && !hasValidContact(info)) {
-    info.phone = storedInfo.phone;
-    info.email = storedInfo.email;
-  }
-  const { trade, serviceType, workDetails, ...customerSnapshot } = info;
+  const { trade, serviceType, workDetails, ...customerSnapshot } = replaceRejectedFields(
+    job.status,
+    input,
+    getJobInfo(job)
+  );
   return { customerSnapshot, trade, serviceType, workDetails };
 }

@@ -1,5 +1,6 @@
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
+import { useLatestCallback } from './useLatestCallback';
 import { useNotice } from './useNotice';
 
 export type Action<Args extends unknown[]> = {
@@ -16,27 +17,20 @@ export function useAction<Args extends unknown[]>(
   const [isPending, setIsPending] = useState(false);
   // State updates only on the next render, which a second tap can precede.
   const isRunningRef = useRef(false);
-  const actionRef = useRef(action);
-  useLayoutEffect(() => {
-    actionRef.current = action;
-  });
 
-  const run = useCallback(
-    async (...args: Args) => {
-      if (isRunningRef.current) return;
-      isRunningRef.current = true;
-      setIsPending(true);
-      try {
-        await actionRef.current(...args);
-      } catch (error) {
-        showError(error);
-      } finally {
-        isRunningRef.current = false;
-        setIsPending(false);
-      }
-    },
-    [showError]
-  );
+  const run = useLatestCallback(async (...args: Args) => {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setIsPending(true);
+    try {
+      await action(...args);
+    } catch (error) {
+      showError(error);
+    } finally {
+      isRunningRef.current = false;
+      setIsPending(false);
+    }
+  });
 
   return { run, isPending };
 }

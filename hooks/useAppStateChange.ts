@@ -1,10 +1,12 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
 
+import { useLatestCallback } from './useLatestCallback';
+
 export function useAppStateChange(listener: (appState: AppStateStatus) => void): void {
-  const handleChange = useEffectEvent(listener);
+  const handleChange = useLatestCallback(listener);
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => handleChange(appState));
+    const subscription = AppState.addEventListener('change', handleChange);
     return () => subscription.remove();
-  }, []);
+  }, [handleChange]);
 }

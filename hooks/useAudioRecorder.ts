@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useAction, type Action } from './useAction';
 import { useConfirm } from './useConfirm';
+import { useLatestCallback } from './useLatestCallback';
 import { useLocalizer } from './useLocalizer';
 import { useNotice } from './useNotice';
 import { useServices } from './useServices';
@@ -131,10 +132,10 @@ export function useAudioRecorder(jobId: string, onClose: () => void): AudioRecor
     onClose();
   });
 
-  const saveOnUnmount = useEffectEvent(() => {
+  const saveOnUnmount = useLatestCallback(() => {
     if (sessionRef.current) void finish.run();
   });
-  useEffect(() => () => saveOnUnmount(), []);
+  useEffect(() => () => saveOnUnmount(), [saveOnUnmount]);
 
   return { state, start, stop, discard, finish };
 }

@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 
 import { useAutosave } from './useAutosave';
 import { useInterfaceState } from './useInterfaceState';
+import { useLatestCallback } from './useLatestCallback';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useNotice } from './useNotice';
 import { useServices } from './useServices';
@@ -21,10 +22,10 @@ export function useJobExit(jobId: string): { allowLeaving(): void } {
       autosaveFailure !== null || invalidEdits.some(({ key }) => key.startsWith(jobId))
   );
 
-  const finishEditing = useEffectEvent(async () => {
+  const finishEditing = useLatestCallback(async () => {
     if (await autosave.flush()) await discardJobIfBlank(services, jobId).catch(showError);
   });
-  useEffect(() => () => void finishEditing(), []);
+  useEffect(() => () => void finishEditing(), [finishEditing]);
 
   return useLeaveGuard(hasUnsavedEdit, async () => {
     // Saves what is valid, then drops what still fails.

@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { useAutosave, useInvalidEdit } from './useAutosave';
+import { useLatestCallback } from './useLatestCallback';
 import { useLocalizer } from './useLocalizer';
 import { usePreference, useUpdatePreferences } from './usePreferences';
 import { useJobDetailsGetter } from './useRecords';
@@ -56,7 +57,7 @@ export function usePricingTermsForm(jobId: string): PricingTermsForm {
   // value that it had before this edit began, not with its last valid prefix.
   const fallbackTermsRef = useRef<PricingTerms>(job);
 
-  const handleChange = useEffectEvent((typedTerms: PricingTerms) => {
+  const handleChange = useLatestCallback((typedTerms: PricingTerms) => {
     const newValidTerms = parseValidTerms(typedTerms, decimalSeparator);
     const terms = { ...fallbackTermsRef.current, ...newValidTerms };
     setValidTerms(newValidTerms);
@@ -71,7 +72,7 @@ export function usePricingTermsForm(jobId: string): PricingTermsForm {
   useEffect(
     () =>
       subscribe({ formState: { values: true }, callback: ({ values }) => handleChange(values) }),
-    [subscribe]
+    [subscribe, handleChange]
   );
   useInvalidEdit(`${jobId}:pricingTerms`, getInvalidTermMessage(validTerms));
 

@@ -54,12 +54,21 @@ export async function assignCustomer(
   jobId: string,
   customer: Customer
 ): Promise<void> {
-  await commitJobChange(services, jobId, ({ job }) => ({
-    job: {
-      ...applyJobInfo(job, { ...getJobInfo(job), ...customerFieldsSchema.parse(customer) }),
-      customerId: customer.id,
-    },
-  }));
+  const customerSnapshot = customerFieldsSchema.parse(customer);
+  await commitJobChange(services, jobId, ({ job }) => {
+    // Keeping the previous customer's values in the empty fields would mix two people.
+    if (
+      job.status !== 'draft' &&
+      findUnmetRequirements({ ...getJobInfo(job), ...customerSnapshot }).length > 0
+    ) {
+      throw new UserError(
+        `Customer ${customer.id} lacks fields that job ${jobId} requires`,
+        'jobs.errors.incompleteCustomer',
+        { name: customer.name }
+      );
+    }
+    return { job: { customerId: customer.id, customerSnapshot } };
+  });
 }
 
 /** Writes a status event, and saves or links the job's customer, in the same commit. */

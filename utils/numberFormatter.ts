@@ -12,13 +12,16 @@ export type NumberFormatter = {
 
 /** Formats decimal strings exactly, in the conventions of `regionTag` (such as `es-MX`). */
 export function createNumberFormatter(regionTag: string): NumberFormatter {
+  // Hermes on iOS ignores `nu`, and `formatExactly` requires Latin digits.
+  const latinTag = `${regionTag}-u-nu-latn`;
+  const locale = new Intl.NumberFormat(latinTag).format(0) === '0' ? latinTag : 'en-US';
   const formatCache = new Map<string, Intl.NumberFormat>();
 
   function getFormat(digitCount: number, currency?: string): Intl.NumberFormat {
     const cacheKey = `${digitCount}:${currency}`;
     const format =
       formatCache.get(cacheKey) ??
-      new Intl.NumberFormat(`${regionTag}-u-nu-latn`, {
+      new Intl.NumberFormat(locale, {
         ...(currency && { style: 'currency', currency }),
         minimumFractionDigits: digitCount,
         maximumFractionDigits: digitCount,

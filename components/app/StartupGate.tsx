@@ -38,7 +38,8 @@ export function StartupGate({ children }: { children: ReactNode }): ReactNode {
 
   if (isLoading) return null;
   return (
-    <View aria-hidden={isCovered} className="flex-1">
+    // Otherwise `aria-hidden` toggles view flattening, which detaches the native navigator.
+    <View collapsable={false} aria-hidden={isCovered} className="flex-1">
       {startup.status === 'failed' ? (
         <SafeScreen>
           <ScreenBody>

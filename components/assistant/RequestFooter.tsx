@@ -44,7 +44,11 @@ export function RequestFooter({ control, request, isChecking, onSend }: Props): 
       {/* Cancel is not in the send button's position, where a double tap would press it. */}
       {isPending && (
         <View className="-my-2 flex-row items-center gap-3">
-          <AppText variant="label" color="textMuted" aria-live="polite" className="flex-1">
+          <AppText
+            variant="label"
+            color="textMuted"
+            accessibilityLiveRegion="polite"
+            className="flex-1">
             {t('assistant.request.writingHint')}
           </AppText>
           <Button variant="text" label={t('common.actions.cancel')} onPress={cancel} />

@@ -50,7 +50,10 @@ export function Field({
         {trailing}
       </View>
       {message ? (
-        <AppText variant="caption" color={error ? 'danger' : 'textMuted'} aria-live="polite">
+        <AppText
+          variant="caption"
+          color={error ? 'danger' : 'textMuted'}
+          accessibilityLiveRegion="polite">
           {message}
         </AppText>
       ) : null}

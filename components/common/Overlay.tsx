@@ -1,9 +1,10 @@
-import { type ReactNode, useEffect, useEffectEvent, useId } from 'react';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { type ReactNode, useEffect, useId } from 'react';
+import { AccessibilityInfo, BackHandler, Keyboard, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { useAppInstance } from '~/hooks/appInstance';
 import { useInterfaceState } from '~/hooks/useInterfaceState';
+import { useLatestCallback } from '~/hooks/useLatestCallback';
 
 type Props = { label: string; onRequestClose(): void; children: ReactNode };
 
@@ -16,7 +17,7 @@ export function Overlay({ label, onRequestClose, children }: Props): ReactNode {
   const id = useId();
   const { interfaceStore } = useAppInstance();
   const isCovered = useInterfaceState(({ overlayIds }) => overlayIds.slice(0, -1).includes(id));
-  const requestClose = useEffectEvent(onRequestClose);
+  const requestClose = useLatestCallback(onRequestClose);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -32,7 +33,9 @@ export function Overlay({ label, onRequestClose, children }: Props): ReactNode {
         overlayIds: overlayIds.filter((overlayId) => overlayId !== id),
       }));
     };
-  }, [id, interfaceStore]);
+  }, [id, interfaceStore, requestClose]);
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(label), [label]);
 
   return (
     <Portal>

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+import { Pressable, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -9,9 +11,10 @@ import { SheetScrollView } from './SheetScrollView';
 
 import { useConfirmDiscard } from '~/hooks/useConfirm';
 import { useLocalizer } from '~/hooks/useLocalizer';
-import { usePalette } from '~/hooks/usePalette';
 
-const SHEET_RADIUS = 24;
+/** Keeps a strip of the screen visible above the tallest sheet. */
+const TOP_GAP = 12;
+const ENTERING_ANIMATION = FadeInDown.duration(200);
 
 type Props = {
   title: string;
@@ -26,10 +29,6 @@ type Props = {
   children: ReactNode;
 };
 
-function showWhileMounted(sheet: ActionSheetRef | null): void {
-  sheet?.show();
-}
-
 export function Sheet({
   title,
   onClose,
@@ -39,8 +38,7 @@ export function Sheet({
   children,
 }: Props): ReactNode {
   const { t } = useLocalizer();
-  const palette = usePalette();
-  const { height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
   const confirmDiscard = useConfirmDiscard();
 
   async function requestClose(): Promise<void> {
@@ -49,34 +47,41 @@ export function Sheet({
 
   return (
     <Overlay label={title} onRequestClose={requestClose}>
-      <ActionSheet
-        ref={showWhileMounted}
-        isModal={false}
-        closeOnPressBack={false}
-        closeOnTouchBackdrop={false}
-        onTouchBackdrop={requestClose}
-        backdropProps={{ accessible: false, tabIndex: -1 }}
-        defaultOverlayOpacity={1}
-        overlayColor={palette.scrim}
-        containerStyle={{
-          backgroundColor: palette.background,
-          borderTopLeftRadius: SHEET_RADIUS,
-          borderTopRightRadius: SHEET_RADIUS,
-          ...(isFullHeight && { height: height * 0.94 }),
-        }}>
-        <View className="flex-row items-center gap-3 pb-1 pl-5 pr-2 pt-2">
-          <AppText role="heading" variant="heading" className="flex-1">
-            {title}
-          </AppText>
-          <IconButton icon="close" label={t('common.actions.close')} onPress={requestClose} />
-        </View>
-        {isFullHeight ? (
-          <View className="flex-1 gap-3 px-5">{children}</View>
-        ) : (
-          <SheetScrollView>{children}</SheetScrollView>
-        )}
-        {footer ? <View className="gap-3 border-t border-divider px-5 py-3">{footer}</View> : null}
-      </ActionSheet>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={requestClose}
+        className="absolute inset-0 bg-scrim"
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the bottom inset, which the sheet already pads.
+        keyboardVerticalOffset={-bottom}
+        pointerEvents="box-none"
+        style={{ flex: 1, justifyContent: 'flex-end', paddingTop: top + TOP_GAP }}>
+        <Animated.View
+          entering={ENTERING_ANIMATION}
+          style={isFullHeight ? { flex: 1 } : { flexShrink: 1 }}>
+          <View
+            className={`rounded-t-3xl bg-background ${isFullHeight ? 'flex-1' : 'shrink'}`}
+            style={{ paddingBottom: bottom }}>
+            <View className="flex-row items-center gap-3 pb-1 pl-5 pr-2 pt-2">
+              <AppText role="heading" variant="heading" className="flex-1">
+                {title}
+              </AppText>
+              <IconButton icon="close" label={t('common.actions.close')} onPress={requestClose} />
+            </View>
+            {isFullHeight ? (
+              <View className="flex-1 gap-3 px-5">{children}</View>
+            ) : (
+              <SheetScrollView>{children}</SheetScrollView>
+            )}
+            {footer ? (
+              <View className="gap-3 border-t border-divider px-5 py-3">{footer}</View>
+            ) : null}
+          </View>
+        </Animated.View>
+      </KeyboardAvoidingView>
     </Overlay>
   );
 }

@@ -29,7 +29,12 @@ export function SwitchRow({ label, description, isChecked, onChange, disabled }:
           </AppText>
         ) : null}
       </Pressable>
-      <Switch aria-label={label} value={isChecked} onValueChange={onChange} disabled={disabled} />
+      <Switch
+        accessibilityLabel={label}
+        value={isChecked}
+        onValueChange={onChange}
+        disabled={disabled}
+      />
     </View>
   );
 }

@@ -24,7 +24,9 @@ function NameSuggestions({ onSelect }: SuggestionProps): ReactNode {
   return dirtyFields.name && <CustomerSuggestions name={name} onSelect={onSelect} />;
 }
 
-export function CustomerSection({ jobId }: { jobId: string }): ReactNode {
+type Props = { jobId: string; onFinishEditing(): void };
+
+export function CustomerSection({ jobId, onFinishEditing }: Props): ReactNode {
   const { t } = useLocalizer();
   const services = useServices();
   const autosave = useAutosave();
@@ -36,6 +38,7 @@ export function CustomerSection({ jobId }: { jobId: string }): ReactNode {
     await autosave.flush();
     await assignCustomer(services, jobId, customer);
     reset({ ...getValues(), ...customerFieldsSchema.parse(customer) });
+    onFinishEditing();
   });
 
   return (
@@ -54,7 +57,7 @@ export function CustomerSection({ jobId }: { jobId: string }): ReactNode {
       }>
       <CustomerFormFields
         suggestions={<NameSuggestions onSelect={selectCustomer.run} />}
-        onBlur={autosave.flush}
+        onBlur={onFinishEditing}
       />
       {isPickerOpen && (
         <CustomerPickerSheet onSelect={selectCustomer.run} onClose={() => setIsPickerOpen(false)} />

@@ -13,7 +13,7 @@ import type { Requirement } from '~/domain/jobInfo';
 import { useJobInfoForm } from '~/hooks/useJobInfoForm';
 
 export function InfoTab({ jobId }: { jobId: string }): ReactNode {
-  const form = useJobInfoForm(jobId);
+  const { form, finishEditing } = useJobInfoForm(jobId);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const workSectionOffsetRef = useRef(0);
 
@@ -37,10 +37,10 @@ export function InfoTab({ jobId }: { jobId: string }): ReactNode {
         ref={scrollViewRef}
         footer={<InfoFooter jobId={jobId} control={form.control} onJumpToField={jumpToField} />}>
         <View className="-mt-3">
-          <CustomerSection jobId={jobId} />
+          <CustomerSection jobId={jobId} onFinishEditing={finishEditing} />
         </View>
         <View onLayout={(event) => (workSectionOffsetRef.current = event.nativeEvent.layout.y)}>
-          <WorkSection jobId={jobId} />
+          <WorkSection jobId={jobId} onFinishEditing={finishEditing} />
         </View>
         <StatusHistory jobId={jobId} />
       </ScreenBody>

@@ -53,6 +53,7 @@ export const JobTabs = memo(function JobTabs({
             <View
               key={tab}
               role="tabpanel"
+              collapsable={false}
               aria-hidden={isHidden}
               style={[StyleSheet.absoluteFill, isHidden && HIDDEN_STYLE]}>
               <Tab jobId={jobId} />

@@ -9,16 +9,16 @@ import { Section } from '~/components/common/Section';
 import { SpellingButton } from '~/components/spelling/SpellingButton';
 import type { JobInfo } from '~/domain/jobInfo';
 import { useAction } from '~/hooks/useAction';
-import { useAutosave } from '~/hooks/useAutosave';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { useJobDetails } from '~/hooks/useRecords';
 import { useServices } from '~/hooks/useServices';
 import { updateServiceDate } from '~/services/jobService';
 
-export function WorkSection({ jobId }: { jobId: string }): ReactNode {
+type Props = { jobId: string; onFinishEditing(): void };
+
+export function WorkSection({ jobId, onFinishEditing }: Props): ReactNode {
   const { t } = useLocalizer();
   const services = useServices();
-  const autosave = useAutosave();
   const { control, getValues, setValue } = useFormContext<JobInfo>();
   const serviceDate = useJobDetails(jobId, ({ job }) => job.serviceDate);
   const changeServiceDate = useAction((date: string | null) =>
@@ -34,7 +34,7 @@ export function WorkSection({ jobId }: { jobId: string }): ReactNode {
           name="serviceType"
           label={t('common.jobFields.serviceType')}
           placeholder={t('jobs.info.serviceTypePlaceholder')}
-          onBlur={autosave.flush}
+          onBlur={onFinishEditing}
         />
         <FormTextField
           control={control}
@@ -43,12 +43,15 @@ export function WorkSection({ jobId }: { jobId: string }): ReactNode {
           placeholder={t('jobs.info.workDetailsPlaceholder')}
           hint={t('jobs.info.workDetailsHint')}
           minLineCount={4}
-          onBlur={autosave.flush}
+          onBlur={onFinishEditing}
         />
         <SpellingButton
           jobId={jobId}
           getText={() => getValues('workDetails')}
-          onChangeText={(text) => setValue('workDetails', text)}
+          onChangeText={(text) => {
+            setValue('workDetails', text);
+            onFinishEditing();
+          }}
         />
         <DateField
           label={t('common.jobFields.serviceDate')}

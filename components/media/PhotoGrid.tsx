@@ -55,7 +55,7 @@ export function PhotoGrid({ jobId, children }: Props): ReactNode {
     <Section
       title={t('media.photos.title')}
       action={
-        <AppText variant="label" color="textMuted" isTabular aria-live="polite">
+        <AppText variant="label" color="textMuted" isTabular accessibilityLiveRegion="polite">
           {t('media.photos.includedCount', { includedCount, totalCount })}
         </AppText>
       }>

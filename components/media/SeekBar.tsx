@@ -58,7 +58,7 @@ export function SeekBar({
     <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={accessibilityLabel}
         aria-valuemin={0}
         aria-valuemax={durationSec}

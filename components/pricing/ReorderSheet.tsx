@@ -66,7 +66,7 @@ export function ReorderSheet({ items, currency, actions, onClose }: Props): Reac
           <Button variant="primary" label={t('common.actions.done')} onPress={onClose} />
         </>
       }>
-      <AppText variant="label" color="textMuted" aria-live="polite">
+      <AppText variant="label" color="textMuted" accessibilityLiveRegion="polite">
         {selectedIndex === null
           ? t('pricing.reorder.instructions')
           : t('pricing.reorder.position', { position: selectedIndex + 1, total: items.length })}

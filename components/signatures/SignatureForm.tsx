@@ -71,7 +71,7 @@ export function SignatureForm({ jobId, kind }: { jobId: string; kind: SignatureK
           variant="label"
           color={drawingError ? 'danger' : 'textSecondary'}
           maxFontSizeMultiplier={1.4}
-          aria-live="polite">
+          accessibilityLiveRegion="polite">
           {drawingError ?? t(`signature.${kind}.statement`)}
         </AppText>
         <SignaturePaper>

@@ -25,7 +25,12 @@ export function SpellingReview({ onClose, ...options }: Props): ReactNode {
   return (
     <View className="flex-1">
       <View className="flex-row items-center gap-3">
-        <AppText aria-live="polite" variant="label" color="textMuted" isTabular className="flex-1">
+        <AppText
+          accessibilityLiveRegion="polite"
+          variant="label"
+          color="textMuted"
+          isTabular
+          className="flex-1">
           {pendingIndexes.length > 0
             ? t('spelling.pendingCount', { count: pendingIndexes.length })
             : t('spelling.nonePending')}

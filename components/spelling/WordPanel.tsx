@@ -34,7 +34,7 @@ export function WordPanel({
       <View className="flex-row items-center gap-2">
         <AppText
           role="heading"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="subtitle"
           numberOfLines={1}
           className="flex-1">

@@ -221,6 +221,17 @@ test('a save that fails on a full disk keeps the text, and succeeds on retry', a
   expect(screen.queryByText(/not saved yet/)).toBeNull();
 });
 
+test('erasing the name of an active job keeps the whole stored name, not a prefix', async () => {
+  const { repository } = await openJob();
+  await typeText('Name', 'Ana');
+  await advanceTime(AUTOSAVE_DELAY_MS);
+
+  await typeText('Name', '');
+  await advanceTime(AUTOSAVE_DELAY_MS);
+
+  expect(repository.getRecords().jobs[0].customerSnapshot.name).toBe('Ana Ruiz');
+});
+
 test('leaving an active job with an invalid phone asks first', async () => {
   await openJob();
   await typeText('Phone', '555');

@@ -163,3 +163,11 @@ test('assignCustomer links the job and copies the fields', async () => {
     customerSnapshot: { name: 'Tom Lee' },
   });
 });
+
+test('assignCustomer refuses an incomplete customer for an active job', async () => {
+  const customer = buildCustomer({ name: 'Tom Lee', street: '' });
+
+  await expect(assignCustomer(createServices(), 'job-1', customer)).rejects.toMatchObject({
+    translationKey: 'jobs.errors.incompleteCustomer',
+  });
+});

@@ -22,5 +22,3 @@ jest.mock('~/components/documents/PdfPages', () => require('~/test/fakes/FakePdf
 jest.mock('~/components/signatures/SignatureCanvas', () =>
   require('~/test/fakes/FakeSignatureCanvas')
 );
-
-jest.mock('react-native-actions-sheet', () => require('~/test/fakes/FakeActionSheet'));
