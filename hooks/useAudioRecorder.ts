@@ -135,7 +135,7 @@ export function useAudioRecorder(jobId: string, onClose: () => void): AudioRecor
   const saveOnUnmount = useLatestCallback(() => {
     if (sessionRef.current) void finish.run();
   });
-  useEffect(() => () => saveOnUnmount(), [saveOnUnmount]);
+  useEffect(() => saveOnUnmount, [saveOnUnmount]);
 
   return { state, start, stop, discard, finish };
 }

@@ -1,4 +1,4 @@
-import { Children, Fragment, type ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { Divider } from 'react-native-paper';
 
@@ -20,10 +20,10 @@ export function RowGroup({ children }: { children: ReactNode }): ReactNode {
   return (
     <View className="rounded-2xl bg-card px-4 py-1">
       {Children.map(Children.toArray(children), (row, index) => (
-        <Fragment>
+        <>
           {index > 0 && <Divider bold />}
           {row}
-        </Fragment>
+        </>
       ))}
     </View>
   );

@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
 
 import { AppText } from './AppText';
+import { Button } from './Button';
 import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Sheet } from './Sheet';
 import { Touchable } from './Touchable';
-import { Button } from './Button';
 
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { usePalette, useThemeScheme } from '~/hooks/usePalette';

@@ -27,21 +27,24 @@ export function FormTextField<Values extends FieldValues, Output>({
   onBlur,
   ...textFieldProps
 }: Props<Values, Output>): ReactNode {
-  const { field, error } = useFormField({ control, name });
+  const {
+    field: { ref, value, ...handlers },
+    error,
+  } = useFormField({ control, name });
   const returnKeyProps: TextInputProps = isLastField ? { enterKeyHint: 'done' } : NEXT_KEY_PROPS;
   return (
     <TextField
       {...(!textFieldProps.minLineCount && returnKeyProps)}
       {...textFieldProps}
-      ref={field.ref}
-      value={field.value}
+      ref={ref}
+      value={value}
       error={error}
       onChangeText={(text) => {
-        field.onChange(text);
+        handlers.onChange(text);
         onChangeText?.(text);
       }}
       onBlur={(event) => {
-        field.onBlur();
+        handlers.onBlur();
         onBlur?.(event);
       }}
     />

@@ -15,11 +15,14 @@ export function FormTradeField<Values extends FieldValues, Output>(
   props: FormFieldProps<Values, Output>
 ): ReactNode {
   const { t } = useLocalizer();
-  const { field, error } = useFormField(props);
-  const [isCustom, setIsCustom] = useState(field.value !== '' && !isListedTrade(field.value));
-  const options = [...TRADES, OTHER_TRADE as typeof OTHER_TRADE].map((value) => ({
-    value,
-    label: t(`common.trades.${value}`),
+  const {
+    field: { ref, value, onChange, onBlur },
+    error,
+  } = useFormField(props);
+  const [isCustom, setIsCustom] = useState(value !== '' && !isListedTrade(value));
+  const options = ([...TRADES, OTHER_TRADE] as const).map((trade) => ({
+    value: trade,
+    label: t(`common.trades.${trade}`),
   }));
 
   return (
@@ -27,21 +30,21 @@ export function FormTradeField<Values extends FieldValues, Output>(
       <SelectField
         label={t('common.jobFields.trade')}
         options={options}
-        value={isCustom ? OTHER_TRADE : field.value}
+        value={isCustom ? OTHER_TRADE : value}
         error={isCustom ? undefined : error}
         onChange={(trade) => {
           setIsCustom(trade === OTHER_TRADE);
-          field.onChange(trade === OTHER_TRADE ? '' : trade);
+          onChange(trade === OTHER_TRADE ? '' : trade);
         }}
       />
       {isCustom && (
         <TextField
-          ref={field.ref}
+          ref={ref}
           label={t('common.jobFields.customTrade')}
-          value={field.value}
+          value={value}
           error={error}
-          onChangeText={field.onChange}
-          onBlur={field.onBlur}
+          onChangeText={onChange}
+          onBlur={onBlur}
         />
       )}
     </>

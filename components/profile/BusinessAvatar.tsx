@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { AppText } from '~/components/common/AppText';
 import { Icon } from '~/components/common/Icon';
-
 import { getInitials } from '~/utils/initials';
 
 const SIZE = 56;

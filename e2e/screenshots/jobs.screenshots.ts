@@ -1,10 +1,10 @@
+import { expect, test } from '~/e2e/support/scenes';
 import {
   buildCustomerFields,
   buildJob,
   buildJobDetails,
   buildLineItem,
 } from '~/test/support/builders';
-import { expect, test } from '~/e2e/support/scenes';
 
 test('job list', async ({ app, page, t, capture }) => {
   await app.open({ dataset: 'sample' });
