@@ -51,14 +51,16 @@ function getDefaultDueDate(
   return dayCount === null ? null : addCalendarDays(issueDate, dayCount);
 }
 
-/** A revision keeps its number and dates; a first document is issued on the date `today`. */
+/** A numbered revision keeps its dates; anything else is issued on the date `today`. */
 export function getDocumentIdentity(
   { documents }: JobDetails,
   profile: BusinessProfile,
   options: DocumentOptions,
   today: string
 ): DocumentIdentity {
-  const { issueDate, dueDate } = findLatestDocument(documents, options.kind) ?? {
+  const revisedDocument =
+    options.kind === 'report' ? undefined : findLatestDocument(documents, options.kind);
+  const { issueDate, dueDate } = revisedDocument ?? {
     issueDate: today,
     dueDate: getDefaultDueDate(profile, options.kind, today),
   };

@@ -57,13 +57,18 @@ export function createDecimalSchema(
 }
 
 export function createLineItemSchema(
-  decimalSeparator: DecimalSeparator
+  decimalSeparator: DecimalSeparator,
+  { isPriceOptional = false } = {}
 ): z.ZodType<LineItemFields, LineItemFields> {
   return z.object({
     kind: lineItemKindSchema,
     description: descriptionSchema.min(1, REQUIRED_MESSAGE),
     quantity: createDecimalSchema({ fieldType: 'quantity', decimalSeparator }),
-    unitPrice: createDecimalSchema({ fieldType: 'unitPrice', decimalSeparator }),
+    unitPrice: createDecimalSchema({
+      fieldType: 'unitPrice',
+      decimalSeparator,
+      isOptional: isPriceOptional,
+    }),
     isTaxable: z.boolean(),
   });
 }

@@ -10,6 +10,7 @@ import { useNotice } from './useNotice';
 
 import { type DecimalSeparator, formatDecimalInput } from '~/domain/decimalInput';
 import type { LineItemActions } from '~/domain/lineItems';
+import { isPositive } from '~/domain/money';
 import { createLineItemSchema } from '~/domain/pricingSchemas';
 import type { LineItemFields } from '~/types/lineItem';
 
@@ -44,7 +45,10 @@ function toFormValues(item: LineItemFields, decimalSeparator: DecimalSeparator):
     kind,
     description,
     quantity: formatDecimalInput(quantity, { fieldType: 'quantity', decimalSeparator }),
-    unitPrice: formatDecimalInput(unitPrice, { fieldType: 'unitPrice', decimalSeparator }),
+    // Digits typed after "0.00" would be read as a fraction of a cent.
+    unitPrice: isPositive(unitPrice)
+      ? formatDecimalInput(unitPrice, { fieldType: 'unitPrice', decimalSeparator })
+      : '',
     isTaxable,
   };
 }
@@ -58,7 +62,11 @@ export function useLineItemForm(options: LineItemFormOptions): LineItemForm {
   const { showSuccess, showError } = useNotice();
   const [index, setIndex] = useState(initialIndex);
   const item = index === null ? undefined : items[index];
-  const schema = useMemo(() => createLineItemSchema(decimalSeparator), [decimalSeparator]);
+  const isUnpriced = item !== undefined && !isPositive(item.unitPrice);
+  const schema = useMemo(
+    () => createLineItemSchema(decimalSeparator, { isPriceOptional: isUnpriced }),
+    [decimalSeparator, isUnpriced]
+  );
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: item ? toFormValues(item, decimalSeparator) : BLANK_VALUES,

@@ -1,10 +1,15 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
+
+import { useAction } from './useAction';
+import { useRequireSavedJob } from './useAutosave';
 
 import type { DocumentKind } from '~/types/generatedDocument';
 
-/** The preview saves the job's pending edits and explains any missing requirement itself. */
-export function useOpenPreview(): (jobId: string, kind: DocumentKind) => void {
-  const router = useRouter();
-  // Unlike push, navigate opens one screen when it is called twice with the same route.
-  return (jobId, kind) => router.navigate(`/jobs/${jobId}/preview?kind=${kind}`);
+/** Saves the job's pending edits first, and stays on the job if one of them cannot be saved. */
+export function useOpenPreview(jobId: string): (kind: DocumentKind) => void {
+  const requireSavedJob = useRequireSavedJob();
+  return useAction(async (kind: DocumentKind) => {
+    await requireSavedJob(jobId);
+    router.navigate(`/jobs/${jobId}/preview?kind=${kind}`);
+  }).run;
 }

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { type Action, useAction } from './useAction';
@@ -20,6 +21,8 @@ type Options = {
 export function useWritingDraftForm({ jobId, draft, onSaved }: Options): {
   form: UseFormReturn<WritingDraftInput>;
   save: Action<[]>;
+  /** Stores a valid, changed text and leaves the form open. */
+  saveInBackground(): void;
 } {
   const { t } = useLocalizer();
   const services = useServices();
@@ -29,14 +32,32 @@ export function useWritingDraftForm({ jobId, draft, onSaved }: Options): {
     defaultValues: { kind: draft.kind, language: draft.language, body: draft.body },
   });
 
+  const storedDraftRef = useRef('id' in draft ? draft : null);
+
+  async function storeDraft(input: WritingDraftInput): Promise<void> {
+    if (storedDraftRef.current) await updateWritingDraft(services, storedDraftRef.current, input);
+    else storedDraftRef.current = await addWritingDraft(services, jobId, input);
+  }
+
   const save = useAction(() =>
     form.handleSubmit(async (input) => {
-      if ('id' in draft) await updateWritingDraft(services, draft, input);
-      else await addWritingDraft(services, jobId, input);
+      await storeDraft(input);
       showSuccess(t('assistant.drafts.saved'));
       onSaved();
     })()
   );
 
-  return { form, save };
+  const backgroundSave = useAction(async () => {
+    const input = form.getValues();
+    if (
+      save.isPending ||
+      !form.formState.isDirty ||
+      !writingDraftInputSchema.safeParse(input).success
+    )
+      return;
+    await storeDraft(input);
+    form.reset(input, { keepFieldsRef: true });
+  });
+
+  return { form, save, saveInBackground: backgroundSave.run };
 }

@@ -76,10 +76,19 @@ export async function previewDocument(
     );
   }
   const profile = requireProfile(repository.getRecords());
-  const content = {
-    ...createDocumentContent(details, profile, options, toCalendarDate(getCurrentTime())),
-    localizer: createLocalizer(options.language, deviceLocale.regionTag),
-  };
+  const localizer = createLocalizer(options.language, deviceLocale.regionTag);
+  const createContent = (today: string): LocalizedContent => ({
+    ...createDocumentContent(details, profile, options, today),
+    localizer,
+  });
+  // A report that has not changed since it was saved keeps its date, so saving it adds nothing.
+  const latestReport = options.kind === 'report' && findLatestDocument(details.documents, 'report');
+  const isSavedReport =
+    latestReport &&
+    hashDocument(createContent(latestReport.issueDate)) === latestReport.documentContentHash;
+  const content = createContent(
+    isSavedReport ? latestReport.issueDate : toCalendarDate(getCurrentTime())
+  );
   if (content.dueDate !== null && content.dueDate < content.issueDate) {
     throw new UserError(
       `dueDate ${content.dueDate} is before issueDate ${content.issueDate}`,

@@ -22,7 +22,7 @@ export async function addWritingDraft(
   services: WritingDraftServices,
   jobId: string,
   input: WritingDraftInput
-): Promise<void> {
+): Promise<WritingDraft> {
   const draft: WritingDraft = {
     ...parseInput(writingDraftInputSchema, input),
     id: services.createId(),
@@ -30,6 +30,7 @@ export async function addWritingDraft(
     createdAt: services.getCurrentTime().toISOString(),
   };
   await commitWritingDrafts(services, jobId, (drafts) => [...drafts, draft]);
+  return draft;
 }
 
 export async function updateWritingDraft(
@@ -41,6 +42,18 @@ export async function updateWritingDraft(
   await commitWritingDrafts(services, jobId, (drafts) =>
     drafts.map((draft) => (draft.id === id ? { ...draft, ...changes } : draft))
   );
+}
+
+/** Makes `draft` the job's latest report draft, which is the one that the report prints. */
+export async function promoteToReportDraft(
+  services: WritingDraftServices,
+  draft: WritingDraft
+): Promise<void> {
+  const createdAt = services.getCurrentTime().toISOString();
+  await commitWritingDrafts(services, draft.jobId, (drafts) => [
+    ...drafts.filter(({ id }) => id !== draft.id),
+    { ...draft, kind: 'report', createdAt },
+  ]);
 }
 
 export async function deleteWritingDraft(

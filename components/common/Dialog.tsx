@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { AppText } from './AppText';
+import { Backdrop } from './Backdrop';
 import { Columns } from './Columns';
 import { Overlay } from './Overlay';
 
@@ -18,12 +19,7 @@ export function Dialog({ title, message, onClose, children }: Props): ReactNode 
   return (
     <Overlay label={title} onRequestClose={onClose}>
       <View className="flex-1 items-center justify-center px-5 py-16">
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={onClose}
-          className="absolute inset-0 bg-scrim"
-        />
+        <Backdrop onPress={onClose} />
         <ScrollView
           className="w-full max-w-md shrink grow-0 rounded-2xl border border-divider bg-background"
           contentContainerClassName="gap-3 p-5">

@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 
 export type FieldProps = {
   label: string;
-  /** Translated text. It also turns on the red marker and outline. */
+  /** Translated text. It also turns the outline red. */
   error?: string;
   hint?: string;
   disabled?: boolean;
@@ -30,14 +30,20 @@ export function Field({
   disabled,
   trailing,
   isFocused,
+  isEmpty,
   children,
-}: FieldProps & { isFocused?: boolean; children: ReactNode }): ReactNode {
+}: FieldProps & {
+  isFocused?: boolean;
+  /** An empty field with an error is a missing required one, and gets the red marker. */
+  isEmpty?: boolean;
+  children: ReactNode;
+}): ReactNode {
   const message = error ?? hint;
   return (
     <View className="gap-1">
       <AppText variant="label" color="textMuted" aria-hidden>
         {label}
-        {error ? (
+        {error && isEmpty ? (
           <AppText variant="labelStrong" color="danger">
             {' '}
             *

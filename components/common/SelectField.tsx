@@ -63,7 +63,7 @@ export function SelectField<Value extends string>({
 
   if (!isWheel) {
     return (
-      <Field {...fieldProps}>
+      <Field {...fieldProps} isEmpty={!selectedOption}>
         <View aria-hidden className={VALUE_CLASSES}>
           {valueContent}
         </View>
@@ -72,7 +72,7 @@ export function SelectField<Value extends string>({
     );
   }
   return (
-    <Field {...fieldProps}>
+    <Field {...fieldProps} isEmpty={!selectedOption}>
       <Touchable
         label={label}
         aria-valuetext={valueLabel}

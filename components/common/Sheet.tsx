@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
+import { Backdrop } from './Backdrop';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { SheetScrollView } from './SheetScrollView';
@@ -47,12 +48,7 @@ export function Sheet({
 
   return (
     <Overlay label={title} onRequestClose={requestClose}>
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={requestClose}
-        className="absolute inset-0 bg-scrim"
-      />
+      <Backdrop onPress={requestClose} />
       <KeyboardAvoidingView
         behavior="padding"
         // The keyboard covers the bottom inset, which the sheet already pads.

@@ -41,7 +41,9 @@ export function TextField({
     : undefined;
 
   return (
-    <Field {...{ label, error, hint, disabled, trailing, isFocused }}>
+    <Field
+      {...{ label, error, hint, disabled, trailing, isFocused }}
+      isEmpty={!inputProps.value?.trim()}>
       <TextInput
         aria-label={label}
         accessibilityHint={error ?? hint}

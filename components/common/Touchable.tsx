@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
 
+import { useTapGuard } from '~/hooks/useTapGuard';
+
 type Props = Omit<PressableProps, 'onPress' | 'style' | 'aria-label'> & {
   /** What a screen reader announces. */
   label: string;
@@ -20,7 +22,7 @@ export function Touchable({
       role={role}
       aria-label={label}
       className={`min-h-12 min-w-12 active:opacity-60 ${className}`}
-      onPress={() => onPress()}
+      onPress={useTapGuard(onPress)}
       {...pressableProps}
     />
   );

@@ -9,12 +9,17 @@ import { useCustomerSuggestions } from '~/hooks/useCustomers';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import type { Customer } from '~/types/customer';
 
-type Props = { name: string; onSelect(customer: Customer): void };
+type Props = {
+  name: string;
+  /** The customer who is already chosen. */
+  excludedId: string | null;
+  onSelect(customer: Customer): void;
+};
 
 /** Offers the saved customers whose name matches `name`, and renders nothing if none does. */
-export function CustomerSuggestions({ name, onSelect }: Props): ReactNode {
+export function CustomerSuggestions({ name, excludedId, onSelect }: Props): ReactNode {
   const { t } = useLocalizer();
-  const customers = useCustomerSuggestions(name);
+  const customers = useCustomerSuggestions(name).filter(({ id }) => id !== excludedId);
   if (customers.length === 0) return null;
 
   return (

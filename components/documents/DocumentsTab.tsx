@@ -20,7 +20,7 @@ import { documentKindSchema, type DocumentKind } from '~/types/generatedDocument
 
 function OutdatedInvoiceBanner({ jobId }: { jobId: string }): ReactNode {
   const { t, formatMoney } = useLocalizer();
-  const openPreview = useOpenPreview();
+  const openPreview = useOpenPreview(jobId);
   const message = useJobDetails(jobId, ({ job }) => {
     const invoice = findOutdatedInvoice(job);
     return (
@@ -39,7 +39,7 @@ function OutdatedInvoiceBanner({ jobId }: { jobId: string }): ReactNode {
         variant="text"
         isSmall
         label={t('documents.outdatedInvoice.action')}
-        onPress={() => openPreview(jobId, 'invoice')}
+        onPress={() => openPreview('invoice')}
       />
     </Banner>
   );
@@ -47,14 +47,14 @@ function OutdatedInvoiceBanner({ jobId }: { jobId: string }): ReactNode {
 
 function PreviewTile({ jobId, kind }: { jobId: string; kind: DocumentKind }): ReactNode {
   const { t } = useLocalizer();
-  const openPreview = useOpenPreview();
+  const openPreview = useOpenPreview(jobId);
   const isCompact = useCompactLayout();
   const label = t(`common.documentKinds.${kind}`);
   return (
     <Touchable
       label={label}
       accessibilityHint={t('documents.previewHint')}
-      onPress={() => openPreview(jobId, kind)}
+      onPress={() => openPreview(kind)}
       className={`items-center rounded-2xl bg-accentTint ${isCompact ? 'flex-row gap-3 px-4 py-3' : 'gap-2 px-1 py-4'}`}>
       <Icon name={DOCUMENT_ICONS[kind]} color="accentText" size={28} />
       <AppText variant="labelStrong">{label}</AppText>

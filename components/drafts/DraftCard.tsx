@@ -19,7 +19,7 @@ import { useLocalizer } from '~/hooks/useLocalizer';
 import { useNotice } from '~/hooks/useNotice';
 import { useRelativeDate } from '~/hooks/useRelativeDate';
 import { useServices } from '~/hooks/useServices';
-import { deleteWritingDraft } from '~/services/writingDraftService';
+import { deleteWritingDraft, promoteToReportDraft } from '~/services/writingDraftService';
 import type { WritingDraft, WritingDraftKind } from '~/types/writingDraft';
 
 const KIND_ICONS: Record<WritingDraftKind, IconName> = {
@@ -45,6 +45,8 @@ export function DraftCard({ draft, isPrinted }: Props): ReactNode {
   const excerpt = createExcerpt(draft.body);
 
   const share = useAction(() => services.shareSheet.shareText(draft.body));
+
+  const promote = useAction(() => promoteToReportDraft(services, draft));
 
   const confirmDeletion = useAction(async () => {
     const isConfirmed = await confirm({
@@ -103,6 +105,16 @@ export function DraftCard({ draft, isPrinted }: Props): ReactNode {
             accessibilityLabel={`${t('assistant.drafts.improve')}: ${excerpt}`}
             onPress={() => setOpenSheet('assistant')}
           />
+          {!isPrinted && draft.kind !== 'message' && (
+            <Button
+              variant="text"
+              isSmall
+              icon="printer-outline"
+              label={t('assistant.drafts.print')}
+              accessibilityLabel={`${t('assistant.drafts.print')}: ${excerpt}`}
+              onPress={promote.run}
+            />
+          )}
         </View>
         <IconButton
           icon="trash-can-outline"

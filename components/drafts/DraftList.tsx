@@ -4,8 +4,8 @@ import { DraftCard } from './DraftCard';
 import { DraftSheet } from './DraftSheet';
 
 import { Button } from '~/components/common/Button';
+import { EmptyCard } from '~/components/common/EmptyCard';
 import { Section } from '~/components/common/Section';
-import { EmptyMediaCard } from '~/components/media/EmptyMediaCard';
 import { findLatestReportDraft } from '~/domain/documentRules';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { useJobDetails } from '~/hooks/useRecords';
@@ -30,7 +30,7 @@ export function DraftList({ jobId }: { jobId: string }): ReactNode {
         />
       }>
       {drafts.length === 0 && (
-        <EmptyMediaCard
+        <EmptyCard
           icon="text-box-edit-outline"
           title={t('assistant.drafts.emptyTitle')}
           message={t('assistant.drafts.emptyMessage')}

@@ -7,6 +7,7 @@ import { FormTextField } from '~/components/common/FormTextField';
 import { SegmentedControl } from '~/components/common/SegmentedControl';
 import { Sheet } from '~/components/common/Sheet';
 import { SpellingButton } from '~/components/spelling/SpellingButton';
+import { useAppStateChange } from '~/hooks/useAppStateChange';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { useWritingDraftForm } from '~/hooks/useWritingDraftForm';
 import {
@@ -22,13 +23,16 @@ type Props = { jobId: string; draft?: WritingDraft; onClose(): void };
 
 export function DraftSheet({ jobId, draft, onClose }: Props): ReactNode {
   const { t, language: interfaceLanguage } = useLocalizer();
-  const { form, save } = useWritingDraftForm({
+  const { form, save, saveInBackground } = useWritingDraftForm({
     jobId,
     draft: draft ?? { kind: 'report', language: interfaceLanguage, body: '' },
     onSaved: onClose,
   });
   const { control, formState, getValues, setValue } = form;
   const [kind, language] = useWatch({ control, name: ['kind', 'language'] });
+  useAppStateChange((appState) => {
+    if (appState !== 'active') saveInBackground();
+  });
 
   return (
     <Sheet

@@ -10,18 +10,23 @@ import type { JobInfo } from '~/domain/jobInfo';
 import { useAction } from '~/hooks/useAction';
 import { useAutosave } from '~/hooks/useAutosave';
 import { useLocalizer } from '~/hooks/useLocalizer';
-import { useRecords } from '~/hooks/useRecords';
+import { useJobDetails, useRecords } from '~/hooks/useRecords';
 import { useServices } from '~/hooks/useServices';
 import { assignCustomer } from '~/services/jobService';
 import { type Customer, customerFieldsSchema } from '~/types/customer';
 
-type SuggestionProps = { onSelect(customer: Customer): void };
+type SuggestionProps = { jobId: string; onSelect(customer: Customer): void };
 
 /** Appears once the name has been typed in, and goes away when a saved customer is chosen. */
-function NameSuggestions({ onSelect }: SuggestionProps): ReactNode {
+function NameSuggestions({ jobId, onSelect }: SuggestionProps): ReactNode {
+  const customerId = useJobDetails(jobId, ({ job }) => job.customerId);
   const name = useWatch<JobInfo, 'name'>({ name: 'name' });
   const { dirtyFields } = useFormState<JobInfo>({ name: 'name' });
-  return dirtyFields.name && <CustomerSuggestions name={name} onSelect={onSelect} />;
+  return (
+    dirtyFields.name && (
+      <CustomerSuggestions name={name} excludedId={customerId} onSelect={onSelect} />
+    )
+  );
 }
 
 type Props = { jobId: string; onFinishEditing(): void };
@@ -56,7 +61,7 @@ export function CustomerSection({ jobId, onFinishEditing }: Props): ReactNode {
         )
       }>
       <CustomerFormFields
-        suggestions={<NameSuggestions onSelect={selectCustomer.run} />}
+        suggestions={<NameSuggestions jobId={jobId} onSelect={selectCustomer.run} />}
         onBlur={onFinishEditing}
       />
       {isPickerOpen && (

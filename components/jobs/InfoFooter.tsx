@@ -54,7 +54,7 @@ export function InfoFooter({ jobId, control, onJumpToField }: Props): ReactNode 
                 onPress={() => onJumpToField(requirement)}
                 className="items-center justify-center">
                 <AppText variant="labelStrong" color="accentText">
-                  {index < links.length - 1 ? `${text},` : text}
+                  {index < links.length - 1 && index + 1 < namedCount ? `${text},` : text}
                 </AppText>
               </Touchable>
             );

@@ -17,8 +17,8 @@ import { SegmentedControl } from '~/components/common/SegmentedControl';
 import { SkeletonCards } from '~/components/common/SkeletonCards';
 import { ReceivablesCard } from '~/components/payments/ReceivablesCard';
 import { GUTTER } from '~/constants/theme';
+import { useJobListState } from '~/hooks/useJobListState';
 import { useJobSearch } from '~/hooks/useJobSearch';
-import { useJobSegments } from '~/hooks/useJobSegments';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { useFocusedJobs } from '~/hooks/useRecords';
 import { type Job, type JobStatus, jobStatusSchema } from '~/types/job';
@@ -38,8 +38,7 @@ function addStatusHeadings(matches: Job[]): ListItem[] {
 export function JobListScreen(): ReactNode {
   const { t } = useLocalizer();
   const jobs = useFocusedJobs();
-  const { groups, segment, selectSegment } = useJobSegments(jobs);
-  const [query, setQuery] = useState('');
+  const { groups, segment, query, selectSegment, setQuery } = useJobListState(jobs);
   const [isNewJobOpen, setIsNewJobOpen] = useState(false);
 
   const activatedJobs = useMemo(() => [...groups.active, ...groups.completed], [groups]);

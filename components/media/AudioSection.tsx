@@ -3,10 +3,10 @@ import { Fragment, useCallback, useEffect, type ReactNode } from 'react';
 
 import { AudioClipRow } from './AudioClipRow';
 import { AudioTrackRow } from './AudioTrackRow';
-import { EmptyMediaCard } from './EmptyMediaCard';
 
 import { Banner } from '~/components/common/Banner';
 import { Button } from '~/components/common/Button';
+import { EmptyCard } from '~/components/common/EmptyCard';
 import { Section } from '~/components/common/Section';
 import { useAudioPlayback } from '~/hooks/useAudioPlayback';
 import { useLocalizer } from '~/hooks/useLocalizer';
@@ -62,7 +62,7 @@ export function AudioSection({ jobId, isRecorderOpen }: Props): ReactNode {
         <AudioClipRow key={clip.id} clip={clip} number={index + 1} playback={playback} />
       ))}
       {clips.length + recordings.length === 0 && (
-        <EmptyMediaCard
+        <EmptyCard
           icon="microphone-outline"
           title={t('media.audio.emptyTitle')}
           message={t('media.audio.emptyMessage')}

@@ -2,11 +2,11 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { EmptyMediaCard } from './EmptyMediaCard';
 import { PhotoTile } from './PhotoTile';
 
 import { AppText } from '~/components/common/AppText';
 import { Button } from '~/components/common/Button';
+import { EmptyCard } from '~/components/common/EmptyCard';
 import { Section } from '~/components/common/Section';
 import { GUTTER } from '~/constants/theme';
 import { useAction } from '~/hooks/useAction';
@@ -43,7 +43,7 @@ export function PhotoGrid({ jobId, children }: Props): ReactNode {
 
   const emptyHeader = (
     <Section title={t('media.photos.title')}>
-      <EmptyMediaCard
+      <EmptyCard
         icon="camera-outline"
         title={t('media.photos.emptyTitle')}
         message={t('media.photos.emptyMessage')}

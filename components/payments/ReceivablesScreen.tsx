@@ -14,20 +14,35 @@ import { Button } from '~/components/common/Button';
 import { EmptyState } from '~/components/common/EmptyState';
 import { Screen } from '~/components/common/Screen';
 import { GUTTER } from '~/constants/theme';
+import { findLatestDocument } from '~/domain/jobSummary';
 import { findReceivables, type Receivable, sortByDueDate } from '~/domain/receivables';
+import { useAction } from '~/hooks/useAction';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { useFocusedJobs } from '~/hooks/useRecords';
+import { useServices } from '~/hooks/useServices';
 import { useToday } from '~/hooks/useToday';
+import type { Language } from '~/types/preferences';
 import { goBack } from '~/utils/navigation';
 
 export function ReceivablesScreen(): ReactNode {
-  const { t } = useLocalizer();
+  const { t, language } = useLocalizer();
+  const { repository } = useServices();
   const { bottom } = useSafeAreaInsets();
   const today = useToday();
   const jobs = useFocusedJobs();
   const receivables = useMemo(() => sortByDueDate(findReceivables(jobs)), [jobs]);
   const [paidReceivable, setPaidReceivable] = useState<Receivable | null>(null);
-  const [remindedReceivable, setRemindedReceivable] = useState<Receivable | null>(null);
+  const [reminder, setReminder] = useState<{
+    receivable: Receivable;
+    invoiceLanguage: Language;
+  } | null>(null);
+  const openReminder = useAction(async (receivable: Receivable) => {
+    const { documents } = await repository.readJobDetails(receivable.job.id);
+    setReminder({
+      receivable,
+      invoiceLanguage: findLatestDocument(documents, 'invoice')?.language ?? language,
+    });
+  });
   const hasReceivables = receivables.length > 0;
   const month = today.slice(0, 'YYYY-MM'.length);
   const year = today.slice(0, 'YYYY'.length);
@@ -67,7 +82,7 @@ export function ReceivablesScreen(): ReactNode {
             receivable={item}
             today={today}
             onRecordPayment={setPaidReceivable}
-            onRemind={setRemindedReceivable}
+            onRemind={openReminder.run}
           />
         )}
       />
@@ -77,13 +92,7 @@ export function ReceivablesScreen(): ReactNode {
           onClose={() => setPaidReceivable(null)}
         />
       )}
-      {remindedReceivable && (
-        <ReminderSheet
-          receivable={remindedReceivable}
-          today={today}
-          onClose={() => setRemindedReceivable(null)}
-        />
-      )}
+      {reminder && <ReminderSheet {...reminder} today={today} onClose={() => setReminder(null)} />}
     </Screen>
   );
 }

@@ -14,13 +14,13 @@ import { useServices } from '~/hooks/useServices';
 import { type Language, languageSchema } from '~/types/preferences';
 import { createLocalizer } from '~/utils/localizer';
 
-type Props = { receivable: Receivable; today: string; onClose(): void };
+type Props = { receivable: Receivable; invoiceLanguage: Language; today: string; onClose(): void };
 
-export function ReminderSheet({ receivable, today, onClose }: Props): ReactNode {
-  const { t, language: interfaceLanguage } = useLocalizer();
+export function ReminderSheet({ receivable, invoiceLanguage, today, onClose }: Props): ReactNode {
+  const { t } = useLocalizer();
   const { deviceLocale, shareSheet } = useServices();
   const profile = useProfile();
-  const [language, setLanguage] = useState(interfaceLanguage);
+  const [language, setLanguage] = useState(invoiceLanguage);
   // Each language has its own text, so switching does not discard an edit.
   const [defaultValues] = useState(() => {
     const createText = (textLanguage: Language): string =>

@@ -72,6 +72,7 @@ export function LineItemFormFields({ form, currency, isNew }: Props): ReactNode 
           fieldType="unitPrice"
           label={t('pricing.items.unitPrice')}
           unit={getCurrencySymbol(currency)}
+          autoFocus={!isNew && unitPriceText === ''}
           isLastField
           onFocus={() => setIsSuggesting(false)}
         />

@@ -24,7 +24,7 @@ import type { JobPayment } from '~/types/jobPayment';
 
 export function PricingTab({ jobId }: { jobId: string }): ReactNode {
   const { t, formatMoney } = useLocalizer();
-  const openPreview = useOpenPreview();
+  const openPreview = useOpenPreview(jobId);
   const requireSavedJob = useRequireSavedJob();
   const getJobDetails = useJobDetailsGetter(jobId);
   const { currency, isLocked, amountPaid, invoiceNumber, invoiceTotal } = useJobDetails(
@@ -42,11 +42,6 @@ export function PricingTab({ jobId }: { jobId: string }): ReactNode {
   const totals = useLiveTotals(jobId, termsForm.validTerms);
   const [paymentTarget, setPaymentTarget] = useState<PaymentTarget | null>(null);
 
-  const openInvoice = useAction(async () => {
-    await requireSavedJob(jobId);
-    openPreview(jobId, 'invoice');
-  });
-
   const openPayment = useAction(async (payment?: JobPayment) => {
     await requireSavedJob(jobId);
     const { job } = getJobDetails();
@@ -61,7 +56,7 @@ export function PricingTab({ jobId }: { jobId: string }): ReactNode {
           currency={currency}
           hasItems={items.length > 0}
           onRecordPayment={openPayment.run}
-          onOpenInvoice={openInvoice.run}
+          onOpenInvoice={() => openPreview('invoice')}
         />
       }>
       {isLocked && <Banner tone="neutral" icon="lock-outline" text={t('pricing.locked')} />}

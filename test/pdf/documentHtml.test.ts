@@ -105,7 +105,7 @@ describe('invoice', () => {
 
   test('prints Spanish words with the numbers of the region', async () => {
     expect(await printText(createDocumentServices(), { language: 'es' })).toContain(
-      'Fecha de emisión 10 de enero de 2027 Saldo por pagar $50.00 Plomería'
+      'Fecha de emisión 10 de enero de 2027 Saldo pendiente $50.00 Plomería'
     );
   });
 });

@@ -6,7 +6,7 @@ import { savePreferences } from '~/services/preferenceService';
 import { createFakeServices, type FakeServices } from '~/test/fakes/fakeServices';
 import { buildJob, buildJobDetails, buildProfile } from '~/test/support/builders';
 import { buildWritingDraft } from '~/test/support/draftBuilders';
-import { advanceTime, press, renderApp, typeText } from '~/test/support/renderApp';
+import { advanceTime, changeAppState, press, renderApp, typeText } from '~/test/support/renderApp';
 import type { WritingDraft } from '~/types/writingDraft';
 
 const NOTES = 'boiler 40 gal Rheem XG40T06EC36U1, flex 3/4". $1.285,00, dejo $500. porton 4471';
@@ -245,6 +245,20 @@ describe('drafts', () => {
     await press(/^Share:/);
 
     expect(services.shareSheet.sharedTexts).toEqual(['Replaced the heating element.']);
+  });
+
+  test('a draft being written is stored on backgrounding, and Save adds no second one', async () => {
+    const services = await openNotes();
+    await press('Write a draft');
+    await typeText('Text', 'Se cambió la válvula.');
+
+    await changeAppState('background');
+    expect((await readJob(services)).writingDrafts).toHaveLength(1);
+    await press('Save');
+
+    expect((await readJob(services)).writingDrafts).toMatchObject([
+      { body: 'Se cambió la válvula.' },
+    ]);
   });
 
   test('a draft is deleted after confirmation', async () => {

@@ -74,7 +74,7 @@ describe('preview', () => {
 
     await press('View in Spanish');
 
-    expect(await readPreview()).toContain('Saldo por pagar');
+    expect(await readPreview()).toContain('Saldo pendiente');
     expect(screen.getByRole('button', { name: 'Share' })).toBeEnabled();
   });
 

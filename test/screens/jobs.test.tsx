@@ -1,5 +1,4 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { AppState, type AppStateStatus } from 'react-native';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { AUTOSAVE_DELAY_MS } from '~/services/autosaveQueue';
 import {
@@ -15,7 +14,7 @@ import {
   buildLineItem,
   buildProfile,
 } from '~/test/support/builders';
-import { advanceTime, press, renderApp, typeText } from '~/test/support/renderApp';
+import { advanceTime, changeAppState, press, renderApp, typeText } from '~/test/support/renderApp';
 
 async function openJob(job = buildJob()) {
   const jobDetails = [buildJobDetails({ job, lineItems: [buildLineItem()] })];
@@ -28,16 +27,6 @@ async function openJob(job = buildJob()) {
 function getField(label: string) {
   return screen.getByLabelText(label);
 }
-
-async function changeAppState(appState: AppStateStatus) {
-  const listeners = jest
-    .mocked(AppState.addEventListener)
-    .mock.calls.map(([, listener]) => listener);
-  await act(async () => listeners.forEach((listener) => listener(appState)));
-  await advanceTime();
-}
-
-beforeEach(() => jest.clearAllMocks());
 
 test('acceptance check 1: completing the profile leads to the empty Jobs tab with New Job', async () => {
   await renderApp(createFakeServices());
@@ -160,6 +149,29 @@ test('a double tap on Activate does not complete the job', async () => {
   await press('Mark Completed');
 
   expect(repository.getRecords().jobs[0].status).toBe('active');
+});
+
+test('the second half of a double tap does not reach the control that took its place', async () => {
+  await renderApp(createFakeServices({ seed: { profile: buildProfile() } }));
+  const tapAt = (timestamp: number) => ({ nativeEvent: { pageX: 340, pageY: 80, timestamp } });
+  fireEvent.press(screen.getByRole('button', { name: 'Add a job' }), tapAt(1_000));
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Close' }), tapAt(1_200));
+
+  expect(screen.getByText('Blank job')).toBeOnTheScreen();
+});
+
+test('the list follows a draft that was activated while other drafts remain', async () => {
+  const jobDetails = ['job-1', 'job-2'].map((id) =>
+    buildJobDetails({ job: buildJob({ id, status: 'draft', serviceType: id }) })
+  );
+  await renderApp(createFakeServices({ seed: { profile: buildProfile(), jobDetails } }));
+  await press(/job-1/);
+  await press('Activate');
+
+  await press('Back');
+
+  expect(screen.getByRole('radio', { name: 'Active, 1' })).toBeChecked();
 });
 
 test('reopening a completed job waits for confirmation', async () => {

@@ -1,11 +1,10 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { AUTOSAVE_DELAY_MS } from '~/services/autosaveQueue';
 import { loadPreferences, savePreferences } from '~/services/preferenceService';
 import { createFakeServices, type FakeServices } from '~/test/fakes/fakeServices';
 import { buildJob, buildJobDetails, buildLineItem, buildProfile } from '~/test/support/builders';
-import { advanceTime, press, renderApp, typeText } from '~/test/support/renderApp';
+import { advanceTime, changeAppState, press, renderApp, typeText } from '~/test/support/renderApp';
 import type { JobDetails } from '~/types/jobDetails';
 
 const PRICING_URL = '/jobs/job-1?tab=pricing';
@@ -40,17 +39,17 @@ async function leaveField(label: string) {
   await advanceTime();
 }
 
-async function moveAppToBackground() {
-  const listeners = jest.mocked(AppState.addEventListener).mock.calls;
-  act(() => listeners.forEach(([type, listener]) => type === 'change' && listener('background')));
-  await advanceTime();
-}
-
 async function readPreviewHtml(): Promise<string> {
   return (await screen.findByTestId('pdf-page')).props.accessibilityValue.text;
 }
 
-beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
+test('an unpriced item opens with an empty price, so that typed digits are whole units', async () => {
+  await renderPricingTab(createServices({ lineItems: [buildLineItem({ unitPrice: '0' })] }));
+
+  await press(/^Heating element/);
+
+  expect(screen.getByLabelText('Unit price')).toHaveDisplayValue('');
+});
 
 describe('totals', () => {
   test('acceptance check 4: two lines, 10% discount and 8.25% tax total 175.37', async () => {
@@ -239,7 +238,7 @@ describe('line items', () => {
 
     await press('Add item');
     await fillItem('Copper pipe', '2', '54');
-    await moveAppToBackground();
+    await changeAppState('background');
 
     expect((await readJob(services)).job.total).toBe('108.00');
   });
@@ -249,7 +248,7 @@ describe('line items', () => {
 
     await press('Add item');
     await fillItem('Copper pipe', '2', '54');
-    await moveAppToBackground();
+    await changeAppState('background');
     await typeText('Quantity', '3');
     await press('Save');
 

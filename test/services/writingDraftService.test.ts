@@ -1,6 +1,7 @@
 import {
   addWritingDraft,
   deleteWritingDraft,
+  promoteToReportDraft,
   updateWritingDraft,
 } from '~/services/writingDraftService';
 import { createFakeServices, FAKE_CURRENT_TIME } from '~/test/fakes/fakeServices';
@@ -61,4 +62,16 @@ test('deletes one draft', async () => {
   await deleteWritingDraft(services, FIRST_DRAFT);
 
   expect(await readDrafts()).toEqual([SECOND_DRAFT]);
+});
+
+test('makes a translation the latest report draft', async () => {
+  const translation = buildWritingDraft({ id: 'translation', kind: 'translation' });
+  const { services, readDrafts } = createServices({ writingDrafts: [translation, FIRST_DRAFT] });
+
+  await promoteToReportDraft(services, translation);
+
+  expect(await readDrafts()).toMatchObject([
+    { id: 'first' },
+    { id: 'translation', kind: 'report' },
+  ]);
 });

@@ -1,4 +1,5 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { AppProviders } from '~/components/app/AppProviders';
 import type { AppServices } from '~/services/appServices';
@@ -10,6 +11,7 @@ export async function advanceTime(durationMs = 0): Promise<void> {
 
 /** Renders the real routes on `services`, with fake timers, and waits for startup. */
 export async function renderApp(services: AppServices, initialUrl = '/') {
+  jest.mocked(AppState.addEventListener).mockClear();
   const app = renderRouter('./app', {
     initialUrl,
     wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
@@ -33,5 +35,12 @@ export async function typeText(label: string | RegExp, text: string): Promise<vo
     elements.find(({ type }) => type === 'TextInput'),
     text
   );
+  await advanceTime();
+}
+
+/** Sends the app to the background, or brings it back. */
+export async function changeAppState(appState: AppStateStatus): Promise<void> {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  await act(async () => calls.forEach(([, listener]) => listener(appState)));
   await advanceTime();
 }
