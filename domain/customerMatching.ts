@@ -56,7 +56,7 @@ export function selectSuggestions(customers: Customer[], typedName: string): Cus
 }
 
 /** A link survives a corrected name or a new phone, but not the replacement of both. */
-function findLinkedCustomer(customers: Customer[], job: Job): Customer | undefined {
+export function findLinkedCustomer(customers: Customer[], job: Job): Customer | undefined {
   return customers.find(
     (customer) =>
       customer.id === job.customerId &&

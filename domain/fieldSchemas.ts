@@ -53,5 +53,5 @@ export function parseInput<Schema extends z.ZodType>(
   if (result.success) return result.data;
   const [issue] = result.error.issues as [z.core.$ZodIssue];
   const { key, params } = decodeMessage(issue.message);
-  throw new UserError(`Invalid input at "${issue.path.join('.')}": ${key}`, key, params);
+  throw new UserError(`Invalid input at "${issue.path.join('.')}": ${issue.message}`, key, params);
 }

@@ -27,6 +27,7 @@ export function createAppInstance(services: AppServices): AppInstance {
     interfaceStore,
     autosaveQueue: createAutosaveQueue({
       onSuccess: () => interfaceStore.setState({ autosaveFailure: null }),
+      onPendingChange: (hasPendingSaves) => interfaceStore.setState({ hasPendingSaves }),
       onFailure: (error) => interfaceStore.setState({ autosaveFailure: { error } }),
     }),
   };

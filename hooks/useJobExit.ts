@@ -17,9 +17,9 @@ export function useJobExit(jobId: string): { allowLeaving(): void } {
   const services = useServices();
   const autosave = useAutosave();
   const { showError } = useNotice();
-  const hasUnsavedEdit = useInterfaceState(
-    ({ autosaveFailure, invalidEdits }) =>
-      autosaveFailure !== null || invalidEdits.some(({ key }) => key.startsWith(jobId))
+  const hasPendingSaves = useInterfaceState((state) => state.hasPendingSaves);
+  const hasInvalidEdit = useInterfaceState(({ invalidEdits }) =>
+    invalidEdits.some(({ key }) => key.startsWith(jobId))
   );
 
   const finishEditing = useLatestCallback(async () => {
@@ -27,9 +27,9 @@ export function useJobExit(jobId: string): { allowLeaving(): void } {
   });
   useEffect(() => () => void finishEditing(), [finishEditing]);
 
-  return useLeaveGuard(hasUnsavedEdit, async () => {
-    // Saves what is valid, then drops what still fails.
-    await autosave.flush();
-    autosave.cancel(jobId);
+  // A save that failed after leaving would be overwritten by the form of the reopened job.
+  return useLeaveGuard(hasPendingSaves || hasInvalidEdit, {
+    saveChanges: async () => (await autosave.flush()) && !hasInvalidEdit,
+    onDiscard: () => autosave.cancel(jobId),
   });
 }

@@ -6,20 +6,20 @@ import { useConfirmDiscard } from './useConfirm';
 
 /**
  * Asks before the screen is left while `hasUnsavedChanges`. Call the returned `allowLeaving`
- * after a save, before navigating away.
+ * after a save, before navigating away. If `saveChanges` resolves to true, nothing is asked.
  */
 export function useLeaveGuard(
   hasUnsavedChanges: boolean,
-  onDiscard?: () => Promise<void>
+  { saveChanges, onDiscard }: { saveChanges?(): Promise<boolean>; onDiscard?(): void } = {}
 ): { allowLeaving(): void } {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const isAllowedRef = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (!isAllowedRef.current) {
+    if (!isAllowedRef.current && !(await saveChanges?.())) {
       if (!(await confirmDiscard())) return;
-      await onDiscard?.();
+      onDiscard?.();
     }
     navigation.dispatch(data.action);
   });

@@ -13,7 +13,11 @@ export type AutosaveQueue = {
   cancel(keyPrefix: string): void;
 };
 
-type AutosaveListener = { onSuccess(): void; onFailure(error: unknown): void };
+type AutosaveListener = {
+  onSuccess(): void;
+  onFailure(error: unknown): void;
+  onPendingChange(hasPendingSaves: boolean): void;
+};
 
 export function createAutosaveQueue(listener: AutosaveListener): AutosaveQueue {
   const pendingSaves = new Map<string, Save>();
@@ -31,6 +35,7 @@ export function createAutosaveQueue(listener: AutosaveListener): AutosaveQueue {
         errors.push(error);
       }
     }
+    listener.onPendingChange(pendingSaves.size > 0);
     if (errors.length > 0) listener.onFailure(errors[0]);
     else listener.onSuccess();
     return errors.length === 0;
@@ -45,6 +50,7 @@ export function createAutosaveQueue(listener: AutosaveListener): AutosaveQueue {
   return {
     flush,
     schedule(key, save) {
+      if (pendingSaves.size === 0) listener.onPendingChange(true);
       pendingSaves.set(key, save);
       // The timer is not restarted, so continuous typing is still saved once per delay.
       timer ??= setTimeout(flush, AUTOSAVE_DELAY_MS);
@@ -53,6 +59,7 @@ export function createAutosaveQueue(listener: AutosaveListener): AutosaveQueue {
       for (const key of pendingSaves.keys()) {
         if (key.startsWith(keyPrefix)) pendingSaves.delete(key);
       }
+      listener.onPendingChange(pendingSaves.size > 0);
       if (pendingSaves.size === 0) listener.onSuccess();
     },
   };

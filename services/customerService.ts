@@ -8,6 +8,17 @@ import { UserError } from '~/utils/userError';
 
 type RepositoryServices = Pick<AppServices, 'repository'>;
 
+function assertNoDuplicate(customers: Customer[], fields: CustomerFields): void {
+  const duplicate = findMatchingCustomer(customers, fields);
+  if (duplicate) {
+    throw new UserError(
+      `Customer ${duplicate.id} has the same name and the same phone or email`,
+      'customers.errors.duplicate',
+      { name: duplicate.name }
+    );
+  }
+}
+
 export async function createCustomer(
   services: Pick<AppServices, 'repository' | 'createId' | 'getCurrentTime'>,
   input: CustomerFields
@@ -18,14 +29,7 @@ export async function createCustomer(
     createdAt: services.getCurrentTime().toISOString(),
   };
   await services.repository.commit(({ records: { customers } }) => {
-    const duplicate = findMatchingCustomer(customers, customer);
-    if (duplicate) {
-      throw new UserError(
-        `Customer ${duplicate.id} has the same name and the same phone or email`,
-        'customers.errors.duplicate',
-        { name: duplicate.name }
-      );
-    }
+    assertNoDuplicate(customers, customer);
     return { customers: [...customers, customer] };
   });
   return customer;
@@ -42,6 +46,10 @@ export async function updateCustomer(
     if (!customers.some(({ id }) => id === customerId)) {
       throw new UserError(`No customer has id ${customerId}`, 'customers.errors.notFound');
     }
+    assertNoDuplicate(
+      customers.filter(({ id }) => id !== customerId),
+      fields
+    );
     return {
       customers: customers.map((customer) =>
         customer.id === customerId ? { ...customer, ...fields } : customer

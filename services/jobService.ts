@@ -2,7 +2,7 @@ import type { AppServices } from './appServices';
 import { assertJobUnlocked, commitJobChange } from './jobCommit';
 import { hasPendingMedia } from './pendingMedia';
 
-import { resolveCustomer } from '~/domain/customerMatching';
+import { findLinkedCustomer, resolveCustomer } from '~/domain/customerMatching';
 import { isBlankDraft } from '~/domain/draftJob';
 import { longTextSchema, parseInput } from '~/domain/fieldSchemas';
 import { applyJobInfo, findUnmetRequirements, getJobInfo, type JobInfo } from '~/domain/jobInfo';
@@ -25,7 +25,12 @@ export async function updateJobInfo(
   jobId: string,
   info: JobInfo
 ): Promise<void> {
-  await commitJobChange(services, jobId, ({ job }) => ({ job: applyJobInfo(job, info) }));
+  await commitJobChange(services, jobId, ({ job }, { customers }) => {
+    const fields = applyJobInfo(job, info);
+    const isCustomerReplaced =
+      findLinkedCustomer(customers, job) && !findLinkedCustomer(customers, { ...job, ...fields });
+    return { job: { ...fields, customerId: isCustomerReplaced ? null : job.customerId } };
+  });
 }
 
 export async function updateServiceDate(

@@ -8,6 +8,7 @@ import { getJobFilePath } from './storage/paths';
 import { MAX_RECORDING_DURATION_SEC } from '~/constants/media';
 import { getAudioFormat } from '~/domain/audioFormat';
 import type { StoppedRecording, UnsavedRecording } from '~/types/audioClip';
+import { relativePathSchema } from '~/types/scalars';
 import { joinUri } from '~/utils/uri';
 import { UserError } from '~/utils/userError';
 
@@ -28,7 +29,8 @@ export type RecordingSession = {
 export type RecordingRecovery = { savedCount: number; lostCount: number; failedCount: number };
 
 export function getRecordingUri({ fileSystem }: AppServices, { path }: UnsavedRecording): string {
-  return joinUri(fileSystem.documentDirectoryUri, path);
+  // An empty path would name the whole document directory, which discardRecording would delete.
+  return joinUri(fileSystem.documentDirectoryUri, relativePathSchema.parse(path));
 }
 
 export async function discardRecording(

@@ -14,6 +14,7 @@ export type InterfaceState = {
   /** The open sheets and dialogs, from bottom to top. */
   overlayIds: string[];
   confirmation: (ConfirmationRequest & { resolve(isConfirmed: boolean): void }) | null;
+  hasPendingSaves: boolean;
   autosaveFailure: { error: unknown } | null;
   /** Fields whose text on screen cannot be saved, with their autosave keys. */
   invalidEdits: { key: string; messageKey: TranslationKey }[];
@@ -25,6 +26,7 @@ export function createInterfaceStore(): StoreApi<InterfaceState> {
   return createStore<InterfaceState>(() => ({
     overlayIds: [],
     confirmation: null,
+    hasPendingSaves: false,
     autosaveFailure: null,
     invalidEdits: [],
     hasRecoveredFiles: false,

@@ -9,5 +9,6 @@ export function decodeMessage(message: string): {
   key: TranslationKey;
   params?: TranslationParams;
 } {
-  return JSON.parse(message);
+  // A rule without a message of ours gets zod's default, which is English text.
+  return message.startsWith('{') ? JSON.parse(message) : { key: 'common.errors.unexpected' };
 }

@@ -8,7 +8,7 @@ import { getAddressLines } from '~/domain/address';
 import { isPositive } from '~/domain/money';
 import { calculateJobTotals, calculateLineTotal } from '~/domain/pricing';
 import { useLocalizer } from '~/hooks/useLocalizer';
-import { useJobDetails } from '~/hooks/useRecords';
+import { useJobDetails, useProfile } from '~/hooks/useRecords';
 
 function AmountLine({ label, amount }: { label: string; amount: string }): ReactNode {
   return (
@@ -26,6 +26,7 @@ function AmountLine({ label, amount }: { label: string; amount: string }): React
 /** Shows the signer everything that the signature covers. */
 export function SignedContentSummary({ jobId }: { jobId: string }): ReactNode {
   const { t, formatDecimal, formatMoney } = useLocalizer();
+  const taxLabel = useProfile().taxLabel || t('pdf.tax');
   const details = useJobDetails(jobId, ({ job, lineItems, payments }) => ({
     job,
     lineItems,
@@ -72,7 +73,7 @@ export function SignedContentSummary({ jobId }: { jobId: string }): ReactNode {
         {isPositive(discount) && (
           <AmountLine label={t('pdf.discount')} amount={`−${formatAmount(discount)}`} />
         )}
-        {isPositive(tax) && <AmountLine label={t('pdf.tax')} amount={formatAmount(tax)} />}
+        {isPositive(tax) && <AmountLine label={taxLabel} amount={formatAmount(tax)} />}
       </Card>
     </>
   );

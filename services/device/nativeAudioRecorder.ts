@@ -146,6 +146,7 @@ export function createNativeAudioRecorder(): AudioRecorder {
         if (AppState.currentState === 'background') {
           throw new Error('The app entered the background before the recording started');
         }
+        if (!recorder.uri) throw new Error('recorder.uri is empty after prepareToRecordAsync');
         recorder.record({ forDuration: maxDurationSec });
       } catch (error) {
         recorder.release();

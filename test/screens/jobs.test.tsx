@@ -268,3 +268,13 @@ test('a render error shows a screen that leads back to Jobs', async () => {
 
   expect(await screen.findByText('No jobs yet')).toBeVisible();
 });
+
+test('leaving before a save has failed asks first', async () => {
+  const { fileSystem } = await openJob();
+  fileSystem.setFreeByteCount(0);
+  await typeText('Work details', 'Replaced the anode.');
+
+  await press('Back');
+
+  expect(screen.getByRole('button', { name: 'Keep editing' })).toBeVisible();
+});

@@ -2,7 +2,7 @@ import { AUTOSAVE_DELAY_MS, createAutosaveQueue } from '~/services/autosaveQueue
 
 function createQueue() {
   const savedTexts: string[] = [];
-  const queue = createAutosaveQueue({ onSuccess() {}, onFailure() {} });
+  const queue = createAutosaveQueue({ onSuccess() {}, onFailure() {}, onPendingChange() {} });
   const scheduleText = (key: string, text: string) =>
     queue.schedule(key, async () => savedTexts.push(text));
   return { queue, savedTexts, scheduleText };

@@ -1,8 +1,10 @@
+import { getJobInfo } from '~/domain/jobInfo';
 import { createJob, duplicateJob } from '~/services/jobCreationService';
 import {
   assignCustomer,
   changeJobStatus,
   discardJobIfBlank,
+  updateJobInfo,
   updateNotes,
 } from '~/services/jobService';
 import { createFakeServices } from '~/test/fakes/fakeServices';
@@ -170,4 +172,17 @@ test('assignCustomer refuses an incomplete customer for an active job', async ()
   await expect(assignCustomer(createServices(), 'job-1', customer)).rejects.toMatchObject({
     translationKey: 'jobs.errors.incompleteCustomer',
   });
+});
+
+test('replacing the name and the phone unlinks the saved customer', async () => {
+  const job = buildJob({ customerId: 'customer-1' });
+  const services = createServices(buildJobDetails({ job }), { customers: [buildCustomer()] });
+
+  await updateJobInfo(services, 'job-1', {
+    ...getJobInfo(job),
+    name: 'Tom Lee',
+    phone: '512 555 0199',
+  });
+
+  expect(services.repository.getRecords().jobs[0].customerId).toBeNull();
 });
