@@ -31,6 +31,7 @@ const createPlatformProject = (platform) => ({
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: '100%',
   projects: [
     {
       ...sharedConfig,

@@ -73,6 +73,4 @@ export const fontFamilies = {
 };
 
 export const GUTTER = 20;
-export const FIELD_RADIUS = 12;
 export const CARD_RADIUS = 16;
-export const MIN_TOUCH_SIZE = 48;

@@ -2,6 +2,7 @@ import { foldText } from './search';
 
 import type { Customer } from '~/types/customer';
 import type { Job } from '~/types/job';
+import { compareText } from '~/utils/text';
 
 const sortKeys = new WeakMap<Customer, string>();
 
@@ -16,7 +17,7 @@ function getSortKey(customer: Customer): string {
 export function sortCustomers(customers: Customer[]): Customer[] {
   return customers
     .map((customer) => ({ customer, key: getSortKey(customer) }))
-    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
+    .sort((a, b) => compareText(a.key, b.key))
     .map(({ customer }) => customer);
 }
 

@@ -38,7 +38,7 @@ const NEGATIVE_NUMBER = /^[-−–].*\d|\d.*[-−–]$|^\(.*\d.*\)$/;
 const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const INTEGER_PART = /^(?:\d*|[1-9]\d{0,2}([., ])\d{3}(?:\1\d{3})*)$/;
 
-export function isMoneyField(fieldType: DecimalFieldType): boolean {
+function isMoneyField(fieldType: DecimalFieldType): boolean {
   return fieldType === 'unitPrice' || fieldType === 'amount';
 }
 

@@ -3,6 +3,7 @@ import { isPositive, subtractAmounts, sumAmounts } from './money';
 
 import type { Job } from '~/types/job';
 import { countCalendarDays } from '~/utils/calendarDate';
+import { compareText } from '~/utils/text';
 
 type Invoice = NonNullable<Job['invoice']>;
 
@@ -21,7 +22,7 @@ function createReceivable(job: Job, invoice: Invoice): Receivable | null {
   return isPositive(amountDue) ? { job, invoice, amountDue } : null;
 }
 
-export function getReceivable(job: Job): Receivable | null {
+function getReceivable(job: Job): Receivable | null {
   // Most jobs are paid exactly, which needs no arithmetic.
   if (!job.invoice || job.invoice.total === job.amountPaid) return null;
   if (!receivableCache.has(job)) receivableCache.set(job, createReceivable(job, job.invoice));
@@ -49,7 +50,7 @@ export function sortByDueDate(receivables: Receivable[]): Receivable[] {
       const { dueDate, issueDate } = receivable.invoice;
       return { receivable, sortKey: `${dueDate ?? '9999-12-31'} ${issueDate}` };
     })
-    .sort((a, b) => Number(a.sortKey > b.sortKey) - Number(a.sortKey < b.sortKey))
+    .sort((a, b) => compareText(a.sortKey, b.sortKey))
     .map(({ receivable }) => receivable);
 }
 

@@ -18,7 +18,7 @@ export type SignatureInput = z.infer<typeof signatureInputSchema>;
 export type SignatureState =
   { status: 'unsigned' } | { status: 'valid' | 'outdated'; signature: Signature };
 
-function normalizeDecimal(value: string): string {
+function removeTrailingZeros(value: string): string {
   return new Big(value).toFixed();
 }
 
@@ -30,13 +30,13 @@ export function hashSignedContent({
   job,
   lineItems,
 }: Pick<JobDetails, 'job' | 'lineItems'>): string {
-  const discountValue = job.discountType === 'none' ? '0' : normalizeDecimal(job.discountValue);
+  const discountValue = job.discountType === 'none' ? '0' : removeTrailingZeros(job.discountValue);
   const lines = lineItems.map((item) =>
     JSON.stringify([
       item.kind,
       item.description,
-      normalizeDecimal(item.quantity),
-      normalizeDecimal(item.unitPrice),
+      removeTrailingZeros(item.quantity),
+      removeTrailingZeros(item.unitPrice),
       item.isTaxable,
     ])
   );
@@ -46,8 +46,8 @@ export function hashSignedContent({
     job.workDetails.trim(),
     lines.sort(),
     discountValue === '0' ? null : [job.discountType, discountValue],
-    normalizeDecimal(job.taxRatePct),
-    normalizeDecimal(job.depositAmount),
+    removeTrailingZeros(job.taxRatePct),
+    removeTrailingZeros(job.depositAmount),
   ]);
 }
 

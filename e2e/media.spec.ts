@@ -2,8 +2,9 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import type { ReceivedFile } from './support/appDriver';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { addAudioNote, clickButton, MEDIA_TAB_PATH, openEmptyMediaTab } from './support/media';
+import { addAudioNote, MEDIA_TAB_PATH, openEmptyMediaTab } from './support/media';
 import { readPdf } from './support/pdf';
 import { createCameraPhoto, SKY_COLOR, UNREADABLE_PHOTO } from './support/photos';
 
@@ -43,7 +44,7 @@ test('stores a sideways camera photo upright, downscaled and without EXIF data',
     exif: expect.any(Buffer),
   });
 
-  await app.chooseFiles(() => clickButton(page, 'Camera'), [cameraPhoto]);
+  await app.chooseFiles(() => pressButton(page, 'Camera'), [cameraPhoto]);
   await expect(page.getByText('0 of 1 in report')).toBeVisible();
 
   const paths = await app.listDataFiles();
@@ -62,7 +63,7 @@ test('shares a report with only the marked photos, and the recorded audio', asyn
   t,
 }) => {
   const files = [cameraPhoto, UNREADABLE_PHOTO, cameraPhoto, cameraPhoto];
-  await app.chooseFiles(() => clickButton(page, 'Library'), files);
+  await app.chooseFiles(() => pressButton(page, 'Library'), files);
   await expect(page.getByText('Photos added: 3 of 4.')).toBeVisible();
   await page.getByRole('checkbox', { name: 'Include photo 1 in report' }).click();
   await page.getByRole('checkbox', { name: 'Include photo 3 in report' }).click();
@@ -72,7 +73,7 @@ test('shares a report with only the marked photos, and the recorded audio', asyn
   await page.getByRole('button', { name: /^Report/ }).click();
   await page.getByRole('img', { name: /^Page 1\./ }).waitFor();
   await page.getByRole('checkbox', { name: 'Attach audio files' }).click();
-  await clickButton(page, 'Share');
+  await pressButton(page, 'Share');
 
   const [report, ...clips] = (await app.readSharedFiles()) as [ReceivedFile, ...ReceivedFile[]];
   expect((await readPdf(report.buffer)).imageCount).toBe(2);
@@ -92,7 +93,7 @@ test('plays a recorded clip after a restart, from the tapped position to its end
 
   await slider.tap();
   const tappedSec = Number(await slider.getAttribute('aria-valuenow'));
-  await clickButton(page, 'Play: Audio note 1');
+  await pressButton(page, 'Play: Audio note 1');
 
   expect(tappedSec).toBeGreaterThan(0);
   await page.locator(`[role=slider][aria-valuenow="${tappedSec + 1}"]`).waitFor();
@@ -101,8 +102,8 @@ test('plays a recorded clip after a restart, from the tapped position to its end
 });
 
 test('a swipe turns the page, but moves the photo once it is zoomed', async ({ app, page }) => {
-  await app.chooseFiles(() => clickButton(page, 'Library'), [cameraPhoto, cameraPhoto]);
-  await clickButton(page, 'Photo 1');
+  await app.chooseFiles(() => pressButton(page, 'Library'), [cameraPhoto, cameraPhoto]);
+  await pressButton(page, 'Photo 1');
   await page.getByRole('heading', { name: 'Photo 1 of 2' }).waitFor();
 
   await dragFingers(page, [[330, 60]]);

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { AppDriver } from './support/appDriver';
+import { drawSignature } from './support/documentJobs';
 import { expect, test } from './support/fixtures';
 import { readPdf } from './support/pdf';
 
@@ -23,15 +24,6 @@ async function shareDocument(app: AppDriver, page: Page, kind: 'Estimate' | 'Inv
   const [file] = await app.readSharedFiles();
   await pressButton(page, 'Back');
   return (await readPdf(file.buffer)).text;
-}
-
-async function drawSignature(page: Page) {
-  const area = page.getByRole('img', { name: 'Signature area' });
-  await area.hover({ position: { x: 40, y: 40 } });
-  await page.mouse.down();
-  await area.hover({ position: { x: 110, y: 110 } });
-  await area.hover({ position: { x: 190, y: 50 } });
-  await page.mouse.up();
 }
 
 test('a job goes from an estimate with a deposit to paid in full', async ({ app, page }) => {
@@ -61,7 +53,7 @@ test('a job goes from an estimate with a deposit to paid in full', async ({ app,
 
   await test.step('the customer signs and pays the deposit, which keeps the signature', async () => {
     await pressButton(page, /^Estimate approval/);
-    await drawSignature(page);
+    await drawSignature(page, 'Signature area');
     await pressButton(page, 'Confirm');
     await openTab(page, 'Pricing');
     await pressButton(page, 'Record payment');

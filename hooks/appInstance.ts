@@ -7,6 +7,7 @@ import { createInterfaceStore, type InterfaceState } from '~/stores/interfaceSto
 import { createPreferenceStore } from '~/stores/preferenceStore';
 import { createRecordStore, type RecordState } from '~/stores/recordStore';
 import type { Preferences } from '~/types/preferences';
+import { logUnexpectedError } from '~/utils/userError';
 
 export type AppInstance = {
   services: AppServices;
@@ -28,7 +29,10 @@ export function createAppInstance(services: AppServices): AppInstance {
     autosaveQueue: createAutosaveQueue({
       onSuccess: () => interfaceStore.setState({ autosaveFailure: null }),
       onPendingChange: (hasPendingSaves) => interfaceStore.setState({ hasPendingSaves }),
-      onFailure: (error) => interfaceStore.setState({ autosaveFailure: { error } }),
+      onFailure(error) {
+        logUnexpectedError(error);
+        interfaceStore.setState({ autosaveFailure: { error } });
+      },
     }),
   };
 }

@@ -33,3 +33,12 @@ export function useConfirmDiscard(): () => Promise<boolean> {
     [t, confirm]
   );
 }
+
+export function useConfirmDeletion(): (
+  request: Pick<ConfirmationRequest, 'title' | 'message'>
+) => Promise<boolean> {
+  const { t } = useLocalizer();
+  const confirm = useConfirm();
+  return (request) =>
+    confirm({ ...request, confirmLabel: t('common.actions.delete'), isDestructive: true });
+}

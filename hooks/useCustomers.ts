@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useRecords } from './useRecords';
-import { type SearchResult, useSearch } from './useSearch';
+import { type SearchMatches, useSearch } from './useSearch';
 
 import { sortCustomers } from '~/domain/customerDirectory';
 import { selectSuggestions } from '~/domain/customerMatching';
@@ -19,7 +19,7 @@ export function useCustomer(customerId: string | undefined): Customer | undefine
 }
 
 /** Searches every field. The matches are sorted by name. */
-export function useCustomerSearch(query: string): SearchResult<Customer> {
+export function useCustomerSearch(query: string): SearchMatches<Customer> {
   const customers = useRecords((records) => records.customers);
   const sortedCustomers = useMemo(() => sortCustomers(customers), [customers]);
   return useSearch(customerSearchIndex, sortedCustomers, query);

@@ -1,6 +1,6 @@
 import { type Action, useAction } from './useAction';
 import { useAutosave } from './useAutosave';
-import { useConfirm } from './useConfirm';
+import { useConfirmDeletion } from './useConfirm';
 import { useLocalizer } from './useLocalizer';
 import { useNotice } from './useNotice';
 import { useServices } from './useServices';
@@ -12,7 +12,7 @@ export function useDeleteJob(jobId: string, onDeleted: () => void): Action<[]> {
   const { t } = useLocalizer();
   const services = useServices();
   const autosave = useAutosave();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const { showSuccess } = useNotice();
 
   return useAction(async () => {
@@ -21,11 +21,9 @@ export function useDeleteJob(jobId: string, onDeleted: () => void): Action<[]> {
     const invoiceMessage = job?.invoice
       ? ` ${t('jobs.delete.invoiceMessage', { number: job.invoice.number })}`
       : '';
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDeletion({
       title: name ? t('jobs.delete.namedTitle', { name }) : t('jobs.delete.title'),
       message: `${t('jobs.delete.message')}${invoiceMessage}`,
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteJob(services, jobId);

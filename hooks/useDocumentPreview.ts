@@ -42,7 +42,7 @@ export function useDocumentPreview(
   useEffect(() => {
     const abortController = new AbortController();
     const { signal } = abortController;
-    const update = (nextState: PreviewState): void => {
+    const updateState = (nextState: PreviewState): void => {
       if (!signal.aborted) setState(nextState);
     };
     const printing = requireSavedJob(jobId).then(() =>
@@ -50,12 +50,12 @@ export function useDocumentPreview(
         services,
         jobId,
         { kind, language, dueDate },
-        { signal, onProgress: (progress) => update({ status: 'printing', progress }) }
+        { signal, onProgress: (progress) => updateState({ status: 'printing', progress }) }
       )
     );
     printing.then(
-      (preview) => update({ status: 'ready', preview }),
-      (error: unknown) => update({ status: 'failed', error })
+      (preview) => updateState({ status: 'ready', preview }),
+      (error: unknown) => updateState({ status: 'failed', error })
     );
 
     return () => {

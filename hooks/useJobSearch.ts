@@ -1,4 +1,4 @@
-import { type SearchResult, useSearch } from './useSearch';
+import { type SearchMatches, useSearch } from './useSearch';
 
 import { getJobSearchFields } from '~/domain/searchFields';
 import { createSearchIndex } from '~/domain/searchIndex';
@@ -7,6 +7,6 @@ import type { Job } from '~/types/job';
 const jobSearchIndex = createSearchIndex(getJobSearchFields);
 
 /** `jobs` must keep its identity between renders, or every render searches again. */
-export function useJobSearch(jobs: Job[], query: string): SearchResult<Job> {
+export function useJobSearch(jobs: Job[], query: string): SearchMatches<Job> {
   return useSearch(jobSearchIndex, jobs, query);
 }

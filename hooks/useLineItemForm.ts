@@ -4,7 +4,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { useAction } from './useAction';
 import { useAppStateChange } from './useAppStateChange';
-import { useConfirm, useConfirmDiscard } from './useConfirm';
+import { useConfirmDeletion, useConfirmDiscard } from './useConfirm';
 import { useLocalizer } from './useLocalizer';
 import { useNotice } from './useNotice';
 
@@ -57,7 +57,7 @@ function toFormValues(item: LineItemFields, decimalSeparator: DecimalSeparator):
 export function useLineItemForm(options: LineItemFormOptions): LineItemForm {
   const { items, initialIndex, actions, onClose } = options;
   const { t, decimalSeparator } = useLocalizer();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const confirmDiscard = useConfirmDiscard();
   const { showSuccess, showError } = useNotice();
   const [index, setIndex] = useState(initialIndex);
@@ -107,11 +107,9 @@ export function useLineItemForm(options: LineItemFormOptions): LineItemForm {
 
   async function requestDelete(): Promise<void> {
     if (index === null || !item) return;
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDeletion({
       title: t('pricing.items.deleteTitle'),
       message: t('pricing.items.deleteMessage', { description: item.description }),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await actions.remove(index);

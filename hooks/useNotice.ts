@@ -5,7 +5,7 @@ import { showMessage } from 'react-native-flash-message';
 import { useLocalizer } from './useLocalizer';
 import { useServices } from './useServices';
 
-import { getErrorText } from '~/utils/userError';
+import { getErrorText, logUnexpectedError } from '~/utils/userError';
 
 const SUCCESS_DURATION_MS = 2_000;
 const PROBLEM_DURATION_MS = 6_000;
@@ -36,7 +36,10 @@ export function useNotice(): Notice {
         showNotice('success', text);
       },
       showWarning: (text) => showNotice('warning', text),
-      showError: (error) => showNotice('danger', getErrorText(t, error)),
+      showError(error) {
+        logUnexpectedError(error);
+        showNotice('danger', getErrorText(t, error));
+      },
     }),
     [t, haptics]
   );

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { useAction } from './useAction';
-import { useConfirm } from './useConfirm';
+import { useConfirmDeletion, useConfirm } from './useConfirm';
 import { useLocalizer } from './useLocalizer';
 import { useNotice } from './useNotice';
 import { useServices } from './useServices';
@@ -39,6 +39,7 @@ export function usePaymentForm(target: PaymentTarget, onClose: () => void): Paym
   const services = useServices();
   const { t, decimalSeparator, formatDate, formatMoney } = useLocalizer();
   const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const { showSuccess } = useNotice();
   const amountDue = subtractAmounts(total, job.amountPaid);
   const schema = useMemo(() => createPaymentSchema(decimalSeparator), [decimalSeparator]);
@@ -88,14 +89,12 @@ export function usePaymentForm(target: PaymentTarget, onClose: () => void): Paym
 
   async function requestDelete(): Promise<void> {
     if (!payment) return;
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDeletion({
       title: t('payments.deleteTitle'),
       message: t('payments.deleteMessage', {
         amount: formatMoney(payment.amount, job.currency),
         date: formatDate(payment.paidOn),
       }),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deletePayment(services, job.id, payment.id);

@@ -2,7 +2,7 @@ import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 
 import type { SearchIndex } from '~/domain/searchIndex';
 
-export type SearchResult<Item> = {
+export type SearchMatches<Item> = {
   /** In the order of the input; all of it when the query is blank. */
   matches: Item[];
   /** The query that `matches` answers, which lags behind during fast typing. */
@@ -16,7 +16,7 @@ export function useSearch<Item>(
   searchIndex: SearchIndex<Item>,
   items: Item[],
   query: string
-): SearchResult<Item> {
+): SearchMatches<Item> {
   const deferredQuery = useDeferredValue(query.trim());
   const hasQuery = deferredQuery !== '';
   const [fullyIndexedItems, setFullyIndexedItems] = useState<Item[] | null>(null);

@@ -6,11 +6,12 @@ import { renderPhotoGrid } from './photoGrid';
 import type { LocalizedContent, PrintContext } from './printContext';
 import { renderSignature } from './signatureBlock';
 import { STYLESHEET } from './stylesheet';
-import { joinParts, renderText, renderTextSection } from './textBlocks';
+import { renderText, renderTextSection } from './textBlocks';
 import { renderTotalsBlock } from './totalsBlock';
 
 import { hashContent } from '~/domain/contentHash';
 import { getTradeLabel } from '~/domain/trades';
+import { joinParts } from '~/utils/text';
 
 function renderWork({ job, localizer: { t } }: PrintContext): Html | null {
   const service = joinParts([getTradeLabel(t, job.trade), job.serviceType]);

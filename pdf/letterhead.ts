@@ -1,8 +1,9 @@
 import { html, type Html } from './html';
 import type { PrintContext } from './printContext';
-import { joinParts, renderLines, renderText } from './textBlocks';
+import { renderLines, renderText } from './textBlocks';
 
 import { getInitials } from '~/utils/initials';
+import { joinParts } from '~/utils/text';
 
 function renderLogo({ profile, getImageSource }: PrintContext): Html {
   const source = profile.logoPath && getImageSource(profile.logoPath);

@@ -1,8 +1,9 @@
 import { html, type Html } from './html';
 import type { PrintContext } from './printContext';
-import { joinParts, renderText } from './textBlocks';
+import { renderText } from './textBlocks';
 
 import { calculateLineTotal } from '~/domain/pricing';
+import { joinParts } from '~/utils/text';
 
 const NUMBER_COLUMNS = ['quantity', 'unitPrice', 'amount'] as const;
 const MIN_COLUMN_LENGTHS = { quantity: 6, unitPrice: 12, amount: 10 };

@@ -1,6 +1,7 @@
 import { html, type Html } from './html';
 import type { PrintContext } from './printContext';
-import { joinParts } from './textBlocks';
+
+import { joinParts } from '~/utils/text';
 
 export function renderSignature({
   signature,

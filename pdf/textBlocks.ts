@@ -1,9 +1,5 @@
 import { html, type Html } from './html';
 
-export function joinParts(parts: (string | null)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 /** Prints each non-empty line on its own row. */
 export function renderLines(lines: string[]): Html[] {
   return lines.filter(Boolean).map((line) => html`<p>${renderText(line)}</p>`);

@@ -40,3 +40,6 @@ export type AppServices = {
   createId(): string;
   getCurrentTime(): Date;
 };
+
+/** What a use case needs to create or change records. */
+export type RecordServices = Pick<AppServices, 'repository' | 'createId' | 'getCurrentTime'>;

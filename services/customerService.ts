@@ -1,4 +1,4 @@
-import type { AppServices } from './appServices';
+import type { AppServices, RecordServices } from './appServices';
 
 import { findMatchingCustomer } from '~/domain/customerMatching';
 import { savedCustomerSchema } from '~/domain/customerSchemas';
@@ -20,7 +20,7 @@ function assertNoDuplicate(customers: Customer[], fields: CustomerFields): void 
 }
 
 export async function createCustomer(
-  services: Pick<AppServices, 'repository' | 'createId' | 'getCurrentTime'>,
+  services: RecordServices,
   input: CustomerFields
 ): Promise<Customer> {
   const customer = {

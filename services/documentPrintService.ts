@@ -77,7 +77,7 @@ async function encodePhoto(
   }
 }
 
-/** One at a time, because the image processor decodes each photo at full size. */
+/** One at a time, to bound memory. */
 async function encodePhotos(
   services: PrintServices,
   photos: Photo[],

@@ -1,4 +1,4 @@
-import type { AppServices } from './appServices';
+import type { RecordServices } from './appServices';
 
 import { createBlankJob } from '~/domain/draftJob';
 import { type Customer, customerFieldsSchema } from '~/types/customer';
@@ -7,12 +7,10 @@ import { EMPTY_JOB_STORES } from '~/types/jobDetails';
 import type { LineItemFields } from '~/types/lineItem';
 import type { Template } from '~/types/template';
 
-type CreationServices = Pick<AppServices, 'repository' | 'createId' | 'getCurrentTime'>;
-
 export type JobSource = { template?: Template; customer?: Customer };
 
 async function insertDraft(
-  { repository, createId, getCurrentTime }: CreationServices,
+  { repository, createId, getCurrentTime }: RecordServices,
   fields: Partial<Job>,
   lineItems: LineItemFields[]
 ): Promise<string> {
@@ -45,7 +43,7 @@ async function insertDraft(
 
 /** Creates a draft with copies of the template's and the customer's values; resolves to its id. */
 export function createJob(
-  services: CreationServices,
+  services: RecordServices,
   { template, customer }: JobSource = {}
 ): Promise<string> {
   const customerFields = customer && {
@@ -63,7 +61,7 @@ export function createJob(
 }
 
 /** The copy is a draft without the payments, media, documents, dates or history. */
-export async function duplicateJob(services: CreationServices, jobId: string): Promise<string> {
+export async function duplicateJob(services: RecordServices, jobId: string): Promise<string> {
   const { job, lineItems } = await services.repository.readJobDetails(jobId);
   const { customerId, customerSnapshot, trade, serviceType, workDetails, notes, templateId } = job;
   const { currency, taxRatePct, discountType, discountValue } = job;

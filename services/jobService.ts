@@ -1,4 +1,4 @@
-import type { AppServices } from './appServices';
+import type { AppServices, RecordServices } from './appServices';
 import { assertJobUnlocked, commitJobChange } from './jobCommit';
 import { hasPendingMedia } from './pendingMedia';
 
@@ -10,8 +10,6 @@ import { type Customer, customerFieldsSchema } from '~/types/customer';
 import type { JobStatus } from '~/types/job';
 import { UserError } from '~/utils/userError';
 
-type JobServices = Pick<AppServices, 'repository' | 'createId' | 'getCurrentTime'>;
-
 const STATUS_TRANSITIONS = {
   activate: { from: 'draft', to: 'active' },
   complete: { from: 'active', to: 'completed' },
@@ -21,7 +19,7 @@ const STATUS_TRANSITIONS = {
 export type StatusTransition = keyof typeof STATUS_TRANSITIONS;
 
 export async function updateJobInfo(
-  services: JobServices,
+  services: RecordServices,
   jobId: string,
   info: JobInfo
 ): Promise<void> {
@@ -34,7 +32,7 @@ export async function updateJobInfo(
 }
 
 export async function updateServiceDate(
-  services: JobServices,
+  services: RecordServices,
   jobId: string,
   serviceDate: string | null
 ): Promise<void> {
@@ -42,7 +40,7 @@ export async function updateServiceDate(
 }
 
 export async function updateNotes(
-  services: JobServices,
+  services: RecordServices,
   jobId: string,
   text: string
 ): Promise<void> {
@@ -55,7 +53,7 @@ export async function updateNotes(
 
 /** Links the job to a saved customer and copies the customer's fields into it. */
 export async function assignCustomer(
-  services: JobServices,
+  services: RecordServices,
   jobId: string,
   customer: Customer
 ): Promise<void> {
@@ -78,7 +76,7 @@ export async function assignCustomer(
 
 /** Writes a status event, and saves or links the job's customer, in the same commit. */
 export async function changeJobStatus(
-  services: JobServices,
+  services: RecordServices,
   jobId: string,
   transition: StatusTransition
 ): Promise<void> {
@@ -110,7 +108,7 @@ export async function changeJobStatus(
   });
 }
 
-export async function deleteJob({ repository }: JobServices, jobId: string): Promise<void> {
+export async function deleteJob({ repository }: RecordServices, jobId: string): Promise<void> {
   await repository.commit(() => ({ deletedJobId: jobId }));
 }
 

@@ -1,13 +1,11 @@
 // Payments work in every job status, so nothing here calls assertJobUnlocked.
-import type { AppServices } from './appServices';
+import type { RecordServices } from './appServices';
 import { commitJobChange } from './jobCommit';
 
 import { parseInput } from '~/domain/fieldSchemas';
 import { roundAmount } from '~/domain/money';
 import { createPaymentSchema, type PaymentFields } from '~/domain/pricingSchemas';
 import type { JobPayment } from '~/types/jobPayment';
-
-type PaymentServices = Pick<AppServices, 'repository' | 'createId' | 'getCurrentTime'>;
 
 const paymentInputSchema = createPaymentSchema('.');
 
@@ -18,7 +16,7 @@ function parsePayment(input: PaymentFields): PaymentFields {
 
 /** Payments are stored oldest first, the order in which screens and invoices list them. */
 async function commitPayments(
-  services: PaymentServices,
+  services: RecordServices,
   jobId: string,
   updatePayments: (payments: JobPayment[]) => JobPayment[]
 ): Promise<void> {
@@ -30,7 +28,7 @@ async function commitPayments(
 }
 
 export async function recordPayment(
-  services: PaymentServices,
+  services: RecordServices,
   jobId: string,
   input: PaymentFields
 ): Promise<void> {
@@ -39,7 +37,7 @@ export async function recordPayment(
 }
 
 export async function updatePayment(
-  services: PaymentServices,
+  services: RecordServices,
   jobId: string,
   paymentId: string,
   input: PaymentFields
@@ -56,7 +54,7 @@ export async function updatePayment(
 }
 
 export async function deletePayment(
-  services: PaymentServices,
+  services: RecordServices,
   jobId: string,
   paymentId: string
 ): Promise<void> {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { AppServices } from './appServices';
+import type { RecordServices } from './appServices';
 import type { EncodedImage } from './device/imageProcessor';
 import { commitJobChange } from './jobCommit';
 import { getJobFilePath } from './storage/paths';
@@ -9,8 +9,6 @@ import { MAX_PHOTO_COUNT } from '~/constants/limits';
 import { lineSchema, parseInput } from '~/domain/fieldSchemas';
 import { photoSchema, type Photo } from '~/types/photo';
 import { UserError } from '~/utils/userError';
-
-type PhotoServices = Pick<AppServices, 'repository' | 'getCurrentTime' | 'createId'>;
 
 export const captionInputSchema = z.object({ caption: lineSchema });
 
@@ -30,7 +28,7 @@ export function assertPhotoCapacity(photos: Photo[]): void {
 
 /** Copies both images into the job's directory. */
 export async function addPhoto(
-  services: PhotoServices,
+  services: RecordServices,
   jobId: string,
   { image, thumbnail }: { image: EncodedImage; thumbnail: EncodedImage }
 ): Promise<void> {
@@ -60,7 +58,7 @@ export async function addPhoto(
 }
 
 async function mapPhotos(
-  services: PhotoServices,
+  services: RecordServices,
   jobId: string,
   mapPhoto: (photo: Photo) => Photo
 ): Promise<void> {
@@ -70,7 +68,7 @@ async function mapPhotos(
 }
 
 export async function updatePhoto(
-  services: PhotoServices,
+  services: RecordServices,
   { id, jobId }: Photo,
   changes: PhotoChanges
 ): Promise<void> {
@@ -81,14 +79,14 @@ export async function updatePhoto(
 }
 
 export function setAllPhotosIncluded(
-  services: PhotoServices,
+  services: RecordServices,
   jobId: string,
   includeInReport: boolean
 ): Promise<void> {
   return mapPhotos(services, jobId, (photo) => ({ ...photo, includeInReport }));
 }
 
-export async function deletePhoto(services: PhotoServices, photo: Photo): Promise<void> {
+export async function deletePhoto(services: RecordServices, photo: Photo): Promise<void> {
   await commitJobChange(services, photo.jobId, ({ photos }) => ({
     stores: { photos: photos.filter(({ id }) => id !== photo.id) },
     deletedPaths: [photo.filePath, photo.thumbnailPath],

@@ -1,4 +1,4 @@
-import type { AppServices } from './appServices';
+import type { RecordServices } from './appServices';
 import { assertJobUnlocked, commitJobChange } from './jobCommit';
 
 import { parseInput } from '~/domain/fieldSchemas';
@@ -8,14 +8,12 @@ import { createLineItemSchema } from '~/domain/pricingSchemas';
 import { createPricingTermsSchema, type PricingTerms } from '~/domain/pricingTerms';
 import type { LineItem, LineItemFields } from '~/types/lineItem';
 
-type PricingServices = Pick<AppServices, 'repository' | 'createId' | 'getCurrentTime'>;
-
 const lineItemInputSchema = createLineItemSchema('.');
 const pricingTermsInputSchema = createPricingTermsSchema('.');
 
 /** `savedItem` enters the price history in the same commit. */
 async function commitLineItems(
-  services: PricingServices,
+  services: RecordServices,
   jobId: string,
   updateItems: (lineItems: LineItem[]) => LineItem[],
   savedItem?: LineItemFields
@@ -39,7 +37,7 @@ function getLineItemIndex(lineItems: LineItem[], lineItemId: string): number {
 }
 
 export async function addLineItem(
-  services: PricingServices,
+  services: RecordServices,
   jobId: string,
   input: LineItemFields
 ): Promise<void> {
@@ -52,7 +50,7 @@ export async function addLineItem(
 }
 
 export async function updateLineItem(
-  services: PricingServices,
+  services: RecordServices,
   jobId: string,
   lineItemId: string,
   input: LineItemFields
@@ -67,7 +65,7 @@ export async function updateLineItem(
 
 /** Moves the item by `offset` positions, toward the end of the list if it is positive. */
 export async function moveLineItem(
-  services: PricingServices,
+  services: RecordServices,
   jobId: string,
   lineItemId: string,
   offset: number
@@ -78,7 +76,7 @@ export async function moveLineItem(
 }
 
 export async function deleteLineItem(
-  services: PricingServices,
+  services: RecordServices,
   jobId: string,
   lineItemId: string
 ): Promise<void> {
@@ -89,7 +87,7 @@ export async function deleteLineItem(
 
 /** Only line items are locked on a completed job, so a discount at payment time still works. */
 export async function updatePricingTerms(
-  services: PricingServices,
+  services: RecordServices,
   jobId: string,
   input: PricingTerms
 ): Promise<void> {

@@ -154,7 +154,7 @@ export async function getStoppedRecordings(
   );
 }
 
-async function isObsolete(
+async function isRecordingObsolete(
   { repository }: AppServices,
   recording: UnsavedRecording
 ): Promise<boolean> {
@@ -168,7 +168,7 @@ export async function recoverRecordings(services: AppServices): Promise<Recordin
   const recovery: RecordingRecovery = { savedCount: 0, lostCount: 0, failedCount: 0 };
   for (const recording of await readUnsavedRecordings(services.keyValueStorage)) {
     try {
-      if (await isObsolete(services, recording)) {
+      if (await isRecordingObsolete(services, recording)) {
         await discardRecording(services, recording);
         continue;
       }

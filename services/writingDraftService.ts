@@ -1,15 +1,13 @@
-import type { AppServices } from './appServices';
+import type { RecordServices } from './appServices';
 import { commitJobChange } from './jobCommit';
 
 import { parseInput } from '~/domain/fieldSchemas';
 import { type WritingDraftInput, writingDraftInputSchema } from '~/domain/writingDrafts';
 import type { WritingDraft } from '~/types/writingDraft';
 
-type WritingDraftServices = Pick<AppServices, 'repository' | 'createId' | 'getCurrentTime'>;
-
 // Completing a job does not lock its drafts: the report is often written afterwards.
 async function commitWritingDrafts(
-  services: WritingDraftServices,
+  services: RecordServices,
   jobId: string,
   updateDrafts: (drafts: WritingDraft[]) => WritingDraft[]
 ): Promise<void> {
@@ -19,7 +17,7 @@ async function commitWritingDrafts(
 }
 
 export async function addWritingDraft(
-  services: WritingDraftServices,
+  services: RecordServices,
   jobId: string,
   input: WritingDraftInput
 ): Promise<WritingDraft> {
@@ -34,7 +32,7 @@ export async function addWritingDraft(
 }
 
 export async function updateWritingDraft(
-  services: WritingDraftServices,
+  services: RecordServices,
   { id, jobId }: WritingDraft,
   input: WritingDraftInput
 ): Promise<void> {
@@ -46,7 +44,7 @@ export async function updateWritingDraft(
 
 /** Makes `draft` the job's latest report draft, which is the one that the report prints. */
 export async function promoteToReportDraft(
-  services: WritingDraftServices,
+  services: RecordServices,
   draft: WritingDraft
 ): Promise<void> {
   const createdAt = services.getCurrentTime().toISOString();
@@ -57,7 +55,7 @@ export async function promoteToReportDraft(
 }
 
 export async function deleteWritingDraft(
-  services: WritingDraftServices,
+  services: RecordServices,
   { id, jobId }: WritingDraft
 ): Promise<void> {
   await commitWritingDrafts(services, jobId, (drafts) => drafts.filter((draft) => draft.id !== id));

@@ -12,7 +12,7 @@ import {
 export const jobStatusSchema = z.enum(['draft', 'active', 'completed']);
 export type JobStatus = z.infer<typeof jobStatusSchema>;
 
-export const discountTypeSchema = z.enum(['none', 'percent', 'fixed']);
+const discountTypeSchema = z.enum(['none', 'percent', 'fixed']);
 export type DiscountType = z.infer<typeof discountTypeSchema>;
 
 /** Derived from the job's other stores on every commit, so that lists never read those stores. */

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { idSchema, relativePathSchema, timestampSchema } from './scalars';
 
 export const photoStageSchema = z.enum(['none', 'before', 'after']);
-export type PhotoStage = z.infer<typeof photoStageSchema>;
 
 export const photoSchema = z.object({
   id: idSchema,

@@ -6,7 +6,6 @@ export const languageSchema = z.enum(['en', 'es']);
 export type Language = z.infer<typeof languageSchema>;
 
 export const themeModeSchema = z.enum(['system', 'light', 'dark']);
-export type ThemeMode = z.infer<typeof themeModeSchema>;
 
 export const preferencesSchema = z.object({
   /** Null follows the device's language. */

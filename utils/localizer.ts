@@ -1,5 +1,5 @@
-import { createDateFormatter, type DateFormatter } from './dateFormatter';
-import { createNumberFormatter, type NumberFormatter } from './numberFormatter';
+import { createDateFormatter, type DateFormatter } from './dateFormat';
+import { createNumberFormatter, type NumberFormatter } from './numberFormat';
 
 import { createTranslate, type Translate } from '~/locales';
 import type { Language } from '~/types/preferences';

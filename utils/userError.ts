@@ -22,3 +22,8 @@ export function getErrorText(t: Translate, error: unknown): string {
     ? t(error.translationKey, error.translationParams)
     : t('common.errors.unexpected');
 }
+
+/** A `UserError` is explained on screen; any other error is a defect that needs its stack. */
+export function logUnexpectedError(error: unknown): void {
+  if (!(error instanceof UserError)) console.warn(error);
+}

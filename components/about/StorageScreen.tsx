@@ -84,14 +84,14 @@ function UsageBreakdown({ usage }: { usage: StorageUsage }): ReactNode {
 }
 
 function UsageSkeleton({ progress }: { progress?: MeasurementProgress }): ReactNode {
-  const { t, formatDecimal } = useLocalizer();
+  const { t, formatCount } = useLocalizer();
   return (
     <>
       {progress && (
         <Progress
           label={t('about.storage.progress', {
-            measured: formatDecimal(String(progress.measuredJobCount)),
-            total: formatDecimal(String(progress.jobCount)),
+            measured: formatCount(progress.measuredJobCount),
+            total: formatCount(progress.jobCount),
           })}
           fraction={progress.measuredJobCount / progress.jobCount}
         />

@@ -16,7 +16,7 @@ import { useInterfaceState } from '~/hooks/useInterfaceState';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { useStartup } from '~/hooks/useStartup';
 
-const FONTS = {
+const FONT_SOURCES = {
   [fontFamilies.regular]: require('~/assets/fonts/Inter-Regular.ttf'),
   [fontFamilies.medium]: require('~/assets/fonts/Inter-Medium.ttf'),
   [fontFamilies.semibold]: require('~/assets/fonts/Inter-SemiBold.ttf'),
@@ -28,7 +28,7 @@ const FONTS = {
 export function StartupGate({ children }: { children: ReactNode }): ReactNode {
   const { t } = useLocalizer();
   const startup = useStartup();
-  const [areFontsLoaded, fontError] = useFonts(FONTS);
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const isCovered = useInterfaceState((state) => state.overlayIds.length > 0);
   const isLoading = startup.status === 'loading' || !(areFontsLoaded || fontError);
 

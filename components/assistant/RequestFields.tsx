@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 
-import { LanguageField } from './LanguageField';
 import { ModePicker } from './ModePicker';
 
 import { FormTextField } from '~/components/common/FormTextField';
+import { LanguageField } from '~/components/common/LanguageField';
 import { type AssistantRequest, getDefaultResultLanguage } from '~/domain/assistantRequest';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import type { Language } from '~/types/preferences';

@@ -18,7 +18,7 @@ type Props = {
 };
 
 export function RequestFooter({ control, request, isChecking, onSend }: Props): ReactNode {
-  const { t, formatDecimal } = useLocalizer();
+  const { t, formatCount } = useLocalizer();
   const { error, isPending, cancel } = request;
   const text = useWatch({ control, name: 'text' });
   const excessLength = text.trim().length - MAX_ASSISTANT_TEXT_LENGTH;
@@ -31,7 +31,7 @@ export function RequestFooter({ control, request, isChecking, onSend }: Props): 
           tone="warning"
           text={t('assistant.request.excess', {
             count: excessLength,
-            limit: formatDecimal(String(MAX_ASSISTANT_TEXT_LENGTH)),
+            limit: formatCount(MAX_ASSISTANT_TEXT_LENGTH),
           })}
         />
       )}

@@ -65,7 +65,7 @@ export function ResultSheet({ jobId, result, kind, onBack, onClose }: Props): Re
         control={form.control}
         name="body"
         label={t('assistant.result.label')}
-        hint={t('assistant.result.hint')}
+        hint={t(kind === 'report' ? 'assistant.result.reportHint' : 'assistant.result.hint')}
         minLineCount={5}
       />
       <Section isQuiet title={t('assistant.result.source')}>

@@ -10,11 +10,11 @@ import type { BackupManifest } from '~/services/backup/manifest';
 const COUNT_NAMES = ['jobs', 'customers', 'documents', 'photos', 'audioClips'] as const;
 
 export function BackupContents({ manifest }: { manifest: BackupManifest }): ReactNode {
-  const { t, formatDateTime, formatDecimal, formatByteCount } = useLocalizer();
+  const { t, formatDateTime, formatCount, formatByteCount } = useLocalizer();
   const figures = [
     ...COUNT_NAMES.map((name) => ({
       label: t(`backup.restore.${name}`),
-      value: formatDecimal(String(manifest.counts[name])),
+      value: formatCount(manifest.counts[name]),
     })),
     { label: t('backup.restore.size'), value: formatByteCount(manifest.byteCount) },
   ];

@@ -11,15 +11,13 @@ import type { Localizer } from '~/utils/localizer';
 
 function getProgressLabel(
   { stage, completedCount, totalCount }: TaskProgress,
-  { t, formatByteCount, formatDecimal }: Localizer
+  { t, formatByteCount, formatCount }: Localizer
 ): string {
-  const formatCount = (count: number): string =>
-    stage === 'checking' || stage === 'exporting'
-      ? formatDecimal(String(count))
-      : formatByteCount(count);
+  const formatQuantity = (count: number): string =>
+    stage === 'checking' || stage === 'exporting' ? formatCount(count) : formatByteCount(count);
   return t(`backup.progress.${stage}`, {
-    completed: formatCount(completedCount),
-    total: formatCount(totalCount),
+    completed: formatQuantity(completedCount),
+    total: formatQuantity(totalCount),
   });
 }
 

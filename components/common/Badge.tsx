@@ -2,16 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from './AppText';
-
-export const TONES = {
-  neutral: { classes: 'bg-neutralTint', color: 'textSecondary', icon: 'information-outline' },
-  info: { classes: 'bg-infoTint', color: 'info', icon: 'information-outline' },
-  success: { classes: 'bg-successTint', color: 'success', icon: 'check-circle-outline' },
-  warning: { classes: 'bg-warningTint', color: 'warning', icon: 'alert-outline' },
-  danger: { classes: 'bg-dangerTint', color: 'danger', icon: 'alert-circle-outline' },
-} as const;
-
-export type Tone = keyof typeof TONES;
+import { type Tone, TONES } from './tones';
 
 export function Badge({ label, tone }: { label: string; tone: Tone }): ReactNode {
   return (

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from './AppText';
-import { type Tone, TONES } from './Badge';
 import { Icon, type IconName } from './Icon';
+import { type Tone, TONES } from './tones';
 
 type Props = {
   tone: Tone;

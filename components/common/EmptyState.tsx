@@ -14,7 +14,7 @@ type Props = {
 
 export function EmptyState({ icon, title, message, children }: Props): ReactNode {
   return (
-    <View className="grow items-center justify-center gap-3 px-4 py-12">
+    <View className="grow items-center justify-center gap-3 px-4 py-8">
       <View className="h-24 w-24 items-center justify-center rounded-full bg-fill">
         <Icon name={icon} color="accentText" size={44} />
       </View>

@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
 import { useLocalizer } from '~/hooks/useLocalizer';
-import { getErrorText } from '~/utils/userError';
+import { getErrorText, logUnexpectedError } from '~/utils/userError';
 
 type Props = {
   title: string;
@@ -16,6 +16,7 @@ type Props = {
 
 export function ErrorState({ title, error, onRetry, children }: Props): ReactNode {
   const { t } = useLocalizer();
+  useEffect(() => logUnexpectedError(error), [error]);
   return (
     <EmptyState icon="alert-circle-outline" title={title} message={getErrorText(t, error)}>
       <Button variant="primary" label={t('common.actions.retry')} onPress={onRetry} />

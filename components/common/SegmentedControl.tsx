@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
+import { useCompactLayout } from '~/hooks/useCompactLayout';
 import { useServices } from '~/hooks/useServices';
 
 export type Segment<Value> = {
@@ -29,6 +30,10 @@ export function SegmentedControl<Value extends string>({
   onChange,
   disabled,
 }: Props<Value>): ReactNode {
+  // A count goes under its label when the two do not fit side by side.
+  const layoutClasses = useCompactLayout()
+    ? 'items-center'
+    : 'flex-row flex-wrap content-center gap-x-1.5';
   const { haptics } = useServices();
   return (
     <View role="radiogroup" aria-label={label} className="flex-row rounded-3xl bg-fill">
@@ -39,7 +44,7 @@ export function SegmentedControl<Value extends string>({
           <Touchable
             key={segment.value}
             role="radio"
-            label={segment.count ? `${segmentLabel}, ${segment.count}` : segmentLabel}
+            label={segment.count !== undefined ? `${segmentLabel}, ${segment.count}` : segmentLabel}
             aria-checked={isSelected}
             disabled={disabled}
             onPress={() => {
@@ -48,7 +53,7 @@ export function SegmentedControl<Value extends string>({
             }}
             className="shrink grow p-1">
             <View
-              className={`grow flex-row flex-wrap content-center justify-center gap-x-1.5 rounded-[20px] border px-1.5 ${isSelected ? 'border-divider bg-background' : 'border-transparent'}`}>
+              className={`grow justify-center rounded-[20px] border px-1.5 ${layoutClasses} ${isSelected ? 'border-divider bg-background' : 'border-transparent'}`}>
               <AppText
                 variant="labelStrong"
                 color={isSelected ? 'text' : 'textSecondary'}
@@ -56,7 +61,7 @@ export function SegmentedControl<Value extends string>({
                 className="text-center">
                 {segment.label}
               </AppText>
-              {segment.count ? (
+              {segment.count !== undefined ? (
                 <AppText variant="label" color="textMuted" maxFontSizeMultiplier={1.3} isTabular>
                   {segment.count}
                 </AppText>

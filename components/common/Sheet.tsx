@@ -59,7 +59,7 @@ export function Sheet({
           entering={ENTERING_ANIMATION}
           style={isFullHeight ? { flex: 1 } : { flexShrink: 1 }}>
           <View
-            className={`rounded-t-3xl bg-background ${isFullHeight ? 'flex-1' : 'shrink'}`}
+            className={`rounded-t-3xl border-t border-divider bg-background ${isFullHeight ? 'flex-1' : 'shrink'}`}
             style={{ paddingBottom: bottom }}>
             <View className="flex-row items-center gap-3 pb-1 pl-5 pr-2 pt-2">
               <AppText role="heading" variant="heading" className="flex-1">

@@ -34,7 +34,7 @@ function ContactButton({ method }: { method: ContactMethod }): ReactNode {
 type Props = {
   /** Shown under the name field. */
   suggestions?: ReactNode;
-  onBlur?(fieldName: keyof CustomerFields): void;
+  onBlur?(): void;
 };
 
 /** Needs a `FormProvider` whose values include the fields of `customerInputSchema`. */
@@ -56,7 +56,7 @@ export function CustomerFormFields({ suggestions, onBlur }: Props): ReactNode {
       control,
       name,
       label: t(`common.customerFields.${name}`),
-      onBlur: () => onBlur?.(name),
+      onBlur: () => onBlur?.(),
     };
   }
 

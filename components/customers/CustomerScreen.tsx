@@ -19,7 +19,7 @@ import { NewJobSheet } from '~/components/jobs/NewJobSheet';
 import { CustomerBalance } from '~/components/payments/CustomerBalance';
 import { GUTTER } from '~/constants/theme';
 import { useAction } from '~/hooks/useAction';
-import { useConfirm } from '~/hooks/useConfirm';
+import { useConfirmDeletion } from '~/hooks/useConfirm';
 import { useCustomer } from '~/hooks/useCustomers';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { useNotice } from '~/hooks/useNotice';
@@ -33,7 +33,7 @@ import { goBack } from '~/utils/navigation';
 function CustomerDetail({ customer }: { customer: Customer }): ReactNode {
   const { t } = useLocalizer();
   const services = useServices();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const { showSuccess } = useNotice();
   const [openSheet, setOpenSheet] = useState<'newJob' | 'linkedJobs' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -45,11 +45,9 @@ function CustomerDetail({ customer }: { customer: Customer }): ReactNode {
 
   const requestDeletion = useAction(async () => {
     if (jobs.length > 0) return setOpenSheet('linkedJobs');
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDeletion({
       title: t('customers.delete.title', { name: customer.name }),
       message: t('customers.delete.message'),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteCustomer(services, customer.id);

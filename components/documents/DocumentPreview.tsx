@@ -2,18 +2,18 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AttachAudioChoice } from './AttachAudioChoice';
-import { ButtonPair } from './ButtonPair';
 import { DueDateButton } from './DueDateButton';
-import { LanguageToggle } from './LanguageToggle';
 import { OptionsPanel } from './OptionsPanel';
 import { PdfViewer } from './PdfViewer';
 import { PreviewWarnings } from './PreviewWarnings';
 import { PrintingState } from './PrintingState';
 
 import { Button } from '~/components/common/Button';
+import { ButtonPair } from '~/components/common/ButtonPair';
 import { ChoiceRow } from '~/components/common/ChoiceRow';
 import { ErrorState } from '~/components/common/ErrorState';
 import { Footer } from '~/components/common/Footer';
+import { LanguageToggle } from '~/components/common/LanguageToggle';
 import { getDocumentIdentity, type DocumentOptions } from '~/domain/documentContent';
 import { getDocumentTitle } from '~/domain/documentNumber';
 import { canPrintNotes } from '~/domain/documentRules';

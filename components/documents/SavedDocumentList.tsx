@@ -11,6 +11,7 @@ import { getDocumentTitle } from '~/domain/documentNumber';
 import { listRevisions, type DocumentRevision } from '~/domain/documentRules';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { useJobDetails } from '~/hooks/useRecords';
+import { joinParts } from '~/utils/text';
 
 export function SavedDocumentList({ jobId }: { jobId: string }): ReactNode {
   const { t, language, formatDate, formatMoney } = useLocalizer();
@@ -29,7 +30,7 @@ export function SavedDocumentList({ jobId }: { jobId: string }): ReactNode {
         key={document.id}
         icon={isLatest ? DOCUMENT_ICONS[document.kind] : 'history'}
         title={getDocumentTitle(t, document)}
-        subtitle={subtitleParts.filter(Boolean).join(' · ')}
+        subtitle={joinParts(subtitleParts)}
         onPress={() => router.navigate(`/jobs/${jobId}/documents/${document.id}`)}
       />
     );

@@ -14,7 +14,7 @@ import { IconTile } from '~/components/common/IconTile';
 import { Touchable } from '~/components/common/Touchable';
 import { createExcerpt } from '~/domain/writingDrafts';
 import { useAction } from '~/hooks/useAction';
-import { useConfirm } from '~/hooks/useConfirm';
+import { useConfirmDeletion } from '~/hooks/useConfirm';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { useNotice } from '~/hooks/useNotice';
 import { useRelativeDate } from '~/hooks/useRelativeDate';
@@ -34,7 +34,7 @@ type Props = { draft: WritingDraft; isPrinted: boolean };
 export function DraftCard({ draft, isPrinted }: Props): ReactNode {
   const { t } = useLocalizer();
   const services = useServices();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const { showSuccess } = useNotice();
   const formatRelativeDate = useRelativeDate();
   const [openSheet, setOpenSheet] = useState<'editor' | 'assistant' | null>(null);
@@ -48,12 +48,10 @@ export function DraftCard({ draft, isPrinted }: Props): ReactNode {
 
   const promote = useAction(() => promoteToReportDraft(services, draft));
 
-  const confirmDeletion = useAction(async () => {
-    const isConfirmed = await confirm({
+  const requestDeletion = useAction(async () => {
+    const isConfirmed = await confirmDeletion({
       title: t('assistant.drafts.delete.title'),
       message: t('assistant.drafts.delete.message', { excerpt }),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteWritingDraft(services, draft);
@@ -120,7 +118,7 @@ export function DraftCard({ draft, isPrinted }: Props): ReactNode {
           icon="trash-can-outline"
           color="textSecondary"
           label={`${t('common.actions.delete')}: ${excerpt}`}
-          onPress={confirmDeletion.run}
+          onPress={requestDeletion.run}
           className="-mr-3"
         />
       </View>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { LanguageField } from '~/components/assistant/LanguageField';
 import { Button } from '~/components/common/Button';
 import { FormTextField } from '~/components/common/FormTextField';
+import { LanguageField } from '~/components/common/LanguageField';
 import { SegmentedControl } from '~/components/common/SegmentedControl';
 import { Sheet } from '~/components/common/Sheet';
 import { SpellingButton } from '~/components/spelling/SpellingButton';

@@ -17,6 +17,7 @@ import { SegmentedControl } from '~/components/common/SegmentedControl';
 import { SkeletonCards } from '~/components/common/SkeletonCards';
 import { ReceivablesCard } from '~/components/payments/ReceivablesCard';
 import { GUTTER } from '~/constants/theme';
+import { useCompactLayout } from '~/hooks/useCompactLayout';
 import { useJobListState } from '~/hooks/useJobListState';
 import { useJobSearch } from '~/hooks/useJobSearch';
 import { useLocalizer } from '~/hooks/useLocalizer';
@@ -37,6 +38,7 @@ function addStatusHeadings(matches: Job[]): ListItem[] {
 
 export function JobListScreen(): ReactNode {
   const { t } = useLocalizer();
+  const isCompact = useCompactLayout();
   const jobs = useFocusedJobs();
   const { groups, segment, query, selectSegment, setQuery } = useJobListState(jobs);
   const [isNewJobOpen, setIsNewJobOpen] = useState(false);
@@ -113,20 +115,25 @@ export function JobListScreen(): ReactNode {
         ListEmptyComponent={<>{renderEmptyState()}</>}
         ListHeaderComponent={
           <View className="gap-3">
-            <ReceivablesCard />
-            <BackupReminder />
+            {/* The results need this room above the keyboard. */}
+            {!hasQuery && <ReceivablesCard />}
+            {!hasQuery && <BackupReminder />}
             <SegmentedControl
               label={t('jobs.segments.label')}
               segments={jobStatusSchema.options.map((value) => ({
                 value,
                 label: t(`jobs.segments.${value}`),
-                count: groups[value].length,
+                count: jobs.length > 0 ? groups[value].length : undefined,
               }))}
               value={segment}
               onChange={selectSegment}
             />
             {searchedJobs.length > 0 && (
-              <SearchField label={t('jobs.search')} value={query} onChangeText={setQuery} />
+              <SearchField
+                label={t(isCompact ? 'jobs.searchShort' : 'jobs.search')}
+                value={query}
+                onChangeText={setQuery}
+              />
             )}
           </View>
         }

@@ -14,12 +14,13 @@ import { getJobPaymentStatus } from '~/domain/jobSummary';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { useRelativeDate } from '~/hooks/useRelativeDate';
 import type { Job } from '~/types/job';
+import { joinParts } from '~/utils/text';
 
 export const JobRow = memo(function JobRow({ job }: { job: Job }): ReactNode {
   const { t, formatMoney } = useLocalizer();
   const formatRelativeDate = useRelativeDate();
   const name = job.customerSnapshot.name || t('common.unnamedJob');
-  const summary = [job.serviceType, job.customerSnapshot.street].filter(Boolean).join(' · ');
+  const summary = joinParts([job.serviceType, job.customerSnapshot.street]);
   const total = formatMoney(job.total, job.currency);
   const date = formatRelativeDate(getJobListDate(job));
   const missingCount = job.status === 'draft' ? findUnmetRequirements(getJobInfo(job)).length : 0;

@@ -6,7 +6,7 @@ import { AudioTrackRow } from './AudioTrackRow';
 import { IconButton } from '~/components/common/IconButton';
 import { useAction } from '~/hooks/useAction';
 import type { AudioPlayback } from '~/hooks/useAudioPlayback';
-import { useConfirm } from '~/hooks/useConfirm';
+import { useConfirmDeletion } from '~/hooks/useConfirm';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { useServices } from '~/hooks/useServices';
 import { deleteAudioClip, shareAudioClip } from '~/services/audioService';
@@ -18,7 +18,7 @@ type Props = { clip: AudioClip; number: number; playback: AudioPlayback };
 export function AudioClipRow({ clip, number, playback }: Props): ReactNode {
   const { t, formatTime, formatMonthDay } = useLocalizer();
   const services = useServices();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const { filePath, durationSec, recordedAt } = clip;
   const name = t('media.audio.clipName', { number });
   const isFromToday = isSameDay(recordedAt, services.getCurrentTime());
@@ -30,11 +30,9 @@ export function AudioClipRow({ clip, number, playback }: Props): ReactNode {
 
   const deleteClip = useAction(async () => {
     playback.pause();
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDeletion({
       title: t('media.audio.deleteTitle', { number }),
       message: t('media.audio.deleteMessage', { duration: formatDuration(durationSec) }),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
     });
     if (isConfirmed) await deleteAudioClip(services, clip);
   });

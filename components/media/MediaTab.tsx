@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { AddPhotoButtons } from './AddPhotoButtons';
 import { AudioSection } from './AudioSection';
-import { PermissionDialog, type Permission } from './PermissionDialog';
 import { PhotoGrid } from './PhotoGrid';
 import { RecorderSheet } from './RecorderSheet';
 
 import { Button } from '~/components/common/Button';
 import { Footer } from '~/components/common/Footer';
+import { PermissionDialog, type Permission } from '~/components/common/PermissionDialog';
 import { useAction } from '~/hooks/useAction';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { useServices } from '~/hooks/useServices';

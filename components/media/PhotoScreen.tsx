@@ -8,7 +8,7 @@ import { IconButton } from '~/components/common/IconButton';
 import { NotFoundScreen } from '~/components/common/NotFoundScreen';
 import { Screen } from '~/components/common/Screen';
 import { useAction } from '~/hooks/useAction';
-import { useConfirm } from '~/hooks/useConfirm';
+import { useConfirmDeletion } from '~/hooks/useConfirm';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { useJobDetails } from '~/hooks/useRecords';
 import { useServices } from '~/hooks/useServices';
@@ -21,7 +21,7 @@ type Props = { jobId: string; initialPhotoId: string };
 export function PhotoScreen({ jobId, initialPhotoId }: Props): ReactNode {
   const { t, formatDateTime } = useLocalizer();
   const services = useServices();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const photos = useJobDetails(jobId, (details) => details.photos);
   const [selectedIndex, setSelectedIndex] = useState(() =>
     photos.findIndex(({ id }) => id === initialPhotoId)
@@ -30,12 +30,10 @@ export function PhotoScreen({ jobId, initialPhotoId }: Props): ReactNode {
   const index = Math.min(selectedIndex, photos.length - 1);
   const photo = photos[index];
 
-  const confirmDelete = useAction(async (deletedPhoto: Photo) => {
-    const isConfirmed = await confirm({
+  const requestDeletion = useAction(async (deletedPhoto: Photo) => {
+    const isConfirmed = await confirmDeletion({
       title: t('media.viewer.deleteTitle', { number: index + 1 }),
       message: t('media.viewer.deleteMessage'),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deletePhoto(services, deletedPhoto);
@@ -54,7 +52,7 @@ export function PhotoScreen({ jobId, initialPhotoId }: Props): ReactNode {
         <IconButton
           icon="trash-can-outline"
           label={t('media.viewer.delete')}
-          onPress={() => confirmDelete.run(photo)}
+          onPress={() => requestDeletion.run(photo)}
         />
       }>
       {/* Since iOS 26 a swipe anywhere goes back, which would take the swipe to the previous photo. */}

@@ -6,6 +6,7 @@ import { Badge } from '~/components/common/Badge';
 import { Icon } from '~/components/common/Icon';
 import { Touchable } from '~/components/common/Touchable';
 import { isOverdue, type Receivable, sumAmountsDue } from '~/domain/receivables';
+import { useCompactLayout } from '~/hooks/useCompactLayout';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { useToday } from '~/hooks/useToday';
 
@@ -18,6 +19,7 @@ type Props = { title: string; receivables: Receivable[]; onPress?(): void };
 /** The amounts due in each currency, with how many invoices are open and overdue. */
 export function OwedSummary({ title, receivables, onPress }: Props): ReactNode {
   const { t, formatMoney } = useLocalizer();
+  const isCompact = useCompactLayout();
   const today = useToday();
   const amountsDue = useMemo(() => sumAmountsDue(receivables), [receivables]);
   const amountTexts = amountsDue.map(({ amount, currency }) => formatMoney(amount, currency));
@@ -43,7 +45,7 @@ export function OwedSummary({ title, receivables, onPress }: Props): ReactNode {
           </AppText>
         ))}
       </View>
-      <View className="items-end gap-1">
+      <View className={isCompact ? 'flex-row flex-wrap items-center gap-2' : 'items-end gap-1'}>
         {overdueText ? <Badge tone="danger" label={overdueText} /> : null}
         <AppText variant="label" color="textMuted">
           {invoiceCountText}

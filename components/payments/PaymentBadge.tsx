@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Badge, type Tone } from '~/components/common/Badge';
+import { Badge } from '~/components/common/Badge';
+import type { Tone } from '~/components/common/tones';
 import type { PaymentStatus } from '~/domain/pricing';
 import { useLocalizer } from '~/hooks/useLocalizer';
 

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { RowGroup } from '~/components/common/Card';
+import { EntryRow } from '~/components/common/EntryRow';
 import type { IconName } from '~/components/common/Icon';
 import { Section } from '~/components/common/Section';
-import { EntryRow } from '~/components/pricing/EntryRow';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { useJobDetails } from '~/hooks/useRecords';
 import type { JobPayment, PaymentMethod } from '~/types/jobPayment';
+import { joinParts } from '~/utils/text';
 
 const METHOD_ICONS: Record<PaymentMethod, IconName> = {
   cash: 'cash',
@@ -31,7 +32,7 @@ export function PaymentHistory({ jobId, currency, onEdit }: Props): ReactNode {
             key={payment.id}
             icon={METHOD_ICONS[payment.method]}
             title={t(`common.paymentMethods.${payment.method}`)}
-            subtitle={[formatDate(payment.paidOn), payment.note].filter(Boolean).join(' · ')}
+            subtitle={joinParts([formatDate(payment.paidOn), payment.note])}
             amount={formatMoney(payment.amount, currency)}
             onPress={() => onEdit(payment)}
           />

@@ -15,6 +15,7 @@ import { isPositive } from '~/domain/money';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { type PaymentTarget, usePaymentForm } from '~/hooks/usePaymentForm';
 import { paymentMethodSchema } from '~/types/jobPayment';
+import { joinParts } from '~/utils/text';
 
 type Props = { target: PaymentTarget; onClose(): void };
 
@@ -51,9 +52,7 @@ export function PaymentSheet({ target, onClose }: Props): ReactNode {
       onClose={onClose}
       footer={footer}>
       <AppText variant="label" color="textMuted" numberOfLines={2}>
-        {[job.customerSnapshot.name || t('common.unnamedJob'), job.invoice?.number]
-          .filter(Boolean)
-          .join(' · ')}
+        {joinParts([job.customerSnapshot.name || t('common.unnamedJob'), job.invoice?.number])}
       </AppText>
       {!payment && <AmountDueCard amountDue={amountDue} currency={job.currency} />}
       <FormDecimalField

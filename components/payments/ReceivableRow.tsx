@@ -4,13 +4,15 @@ import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { AppText } from '~/components/common/AppText';
-import { Badge, type Tone } from '~/components/common/Badge';
+import { Badge } from '~/components/common/Badge';
 import { Button } from '~/components/common/Button';
 import { Touchable } from '~/components/common/Touchable';
+import type { Tone } from '~/components/common/tones';
 import { isPositive } from '~/domain/money';
 import { countDaysUntilDue, type Receivable } from '~/domain/receivables';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import type { Localizer } from '~/utils/localizer';
+import { joinParts } from '~/utils/text';
 
 type Props = {
   receivable: Receivable;
@@ -64,7 +66,7 @@ export const ReceivableRow = memo(function ReceivableRow({
           </AppText>
         </View>
         <AppText variant="label" color="textMuted" numberOfLines={1}>
-          {[invoice.number, job.serviceType].filter(Boolean).join(' · ')}
+          {joinParts([invoice.number, job.serviceType])}
         </AppText>
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 pt-1">
           <Badge {...dueBadge} />

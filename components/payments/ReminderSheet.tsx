@@ -11,7 +11,8 @@ import { useAction } from '~/hooks/useAction';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { useProfile } from '~/hooks/useRecords';
 import { useServices } from '~/hooks/useServices';
-import { type Language, languageSchema } from '~/types/preferences';
+import { type Language } from '~/types/preferences';
+import { getLanguageOptions } from '~/utils/languages';
 import { createLocalizer } from '~/utils/localizer';
 
 type Props = { receivable: Receivable; invoiceLanguage: Language; today: string; onClose(): void };
@@ -57,10 +58,7 @@ export function ReminderSheet({ receivable, invoiceLanguage, today, onClose }: P
       }>
       <SegmentedControl<Language>
         label={t('payments.reminder.language')}
-        segments={languageSchema.options.map((value) => ({
-          value,
-          label: t(`common.languages.${value}`),
-        }))}
+        segments={getLanguageOptions(t)}
         value={language}
         onChange={setLanguage}
       />

@@ -1,11 +1,11 @@
 import { memo, type ReactNode } from 'react';
 
-import { EntryRow } from './EntryRow';
-
+import { EntryRow } from '~/components/common/EntryRow';
 import type { IconName } from '~/components/common/Icon';
 import { calculateLineTotal } from '~/domain/pricing';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import type { LineItemFields, LineItemKind } from '~/types/lineItem';
+import { joinParts } from '~/utils/text';
 
 export const LINE_ITEM_ICONS: Record<LineItemKind, IconName> = {
   part: 'cog-outline',
@@ -36,7 +36,7 @@ export const LineItemRow = memo(function LineItemRow({
     <EntryRow
       icon={LINE_ITEM_ICONS[item.kind]}
       title={item.description}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinParts(details)}
       amount={formatMoney(calculateLineTotal(item), currency)}
       onPress={onPress && (() => onPress(index))}
     />

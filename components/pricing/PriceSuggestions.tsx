@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 
-import { EntryRow } from './EntryRow';
 import { LINE_ITEM_ICONS } from './LineItemRow';
 
 import { RowGroup } from '~/components/common/Card';
+import { EntryRow } from '~/components/common/EntryRow';
 import { Section } from '~/components/common/Section';
 import { findPriceSuggestions } from '~/domain/priceHistory';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { useRecords } from '~/hooks/useRecords';
 import type { PriceEntry } from '~/types/priceEntry';
+import { joinParts } from '~/utils/text';
 
 type Props = { query: string; currency: string; onSelect(entry: PriceEntry): void };
 
@@ -26,12 +27,10 @@ export function PriceSuggestions({ query, currency, onSelect }: Props): ReactNod
             key={entry.description}
             icon={LINE_ITEM_ICONS[entry.kind]}
             title={entry.description}
-            subtitle={[
+            subtitle={joinParts([
               t(`common.lineItemKinds.${entry.kind}`),
               !entry.isTaxable && t('pricing.items.notTaxed'),
-            ]
-              .filter(Boolean)
-              .join(' · ')}
+            ])}
             amount={formatMoney(entry.unitPrice, currency)}
             onPress={() => onSelect(entry)}
           />

@@ -18,8 +18,9 @@ import { useAction } from '~/hooks/useAction';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { useUpdatePreferences } from '~/hooks/usePreferences';
 import { useServices } from '~/hooks/useServices';
-import { saveProfile } from '~/services/profileService';
-import { type Language, languageSchema } from '~/types/preferences';
+import { saveProfile } from '~/services/businessProfileService';
+import { type Language } from '~/types/preferences';
+import { getLanguageOptions } from '~/utils/languages';
 
 const APP_ICON_STYLE = { width: 56, height: 56, borderRadius: CARD_RADIUS };
 
@@ -69,10 +70,7 @@ export function BusinessSetup(): ReactNode {
           <View className="min-w-48">
             <SegmentedControl
               label={t('settings.language')}
-              segments={languageSchema.options.map((value) => ({
-                value,
-                label: t(`common.languages.${value}`),
-              }))}
+              segments={getLanguageOptions(t)}
               value={language}
               onChange={changeLanguage.run}
             />

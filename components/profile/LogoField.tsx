@@ -6,12 +6,12 @@ import { BusinessAvatar } from './BusinessAvatar';
 
 import { Button } from '~/components/common/Button';
 import { IconButton } from '~/components/common/IconButton';
-import { PermissionDialog } from '~/components/media/PermissionDialog';
+import { PermissionDialog } from '~/components/common/PermissionDialog';
 import type { ProfileInput } from '~/domain/businessProfile';
 import { useAction } from '~/hooks/useAction';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { useServices } from '~/hooks/useServices';
-import { pickLogo } from '~/services/profileService';
+import { pickLogo } from '~/services/businessProfileService';
 
 export function LogoField({ control }: { control: Control<ProfileInput> }): ReactNode {
   const { t } = useLocalizer();
@@ -32,7 +32,6 @@ export function LogoField({ control }: { control: Control<ProfileInput> }): Reac
       <View className="flex-1 items-start">
         <Button
           variant="text"
-          icon="image-outline"
           label={t(field.value ? 'profile.logo.change' : 'profile.logo.add')}
           isPending={chooseLogo.isPending}
           onPress={chooseLogo.run}

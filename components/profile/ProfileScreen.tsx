@@ -14,7 +14,7 @@ import { useLocalizer } from '~/hooks/useLocalizer';
 import { useNotice } from '~/hooks/useNotice';
 import { useProfile } from '~/hooks/useRecords';
 import { useServices } from '~/hooks/useServices';
-import { getLogoUri, saveProfile } from '~/services/profileService';
+import { getLogoUri, saveProfile } from '~/services/businessProfileService';
 import { goBack } from '~/utils/navigation';
 
 export function ProfileScreen(): ReactNode {

@@ -4,7 +4,7 @@ import { ChoiceScreen } from './ChoiceScreen';
 
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { useUpdatePreferences } from '~/hooks/usePreferences';
-import { languageSchema } from '~/types/preferences';
+import { getLanguageOptions } from '~/utils/languages';
 
 export function LanguageScreen(): ReactNode {
   const { t, language } = useLocalizer();
@@ -13,10 +13,7 @@ export function LanguageScreen(): ReactNode {
     <ChoiceScreen
       title={t('settings.language')}
       hint={t('settings.languageHint')}
-      options={languageSchema.options.map((value) => ({
-        value,
-        label: t(`common.languages.${value}`),
-      }))}
+      options={getLanguageOptions(t)}
       value={language}
       onChange={(value) => updatePreferences({ language: value })}
     />

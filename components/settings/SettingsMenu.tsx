@@ -17,7 +17,7 @@ import { useLocalizer } from '~/hooks/useLocalizer';
 import { usePreference } from '~/hooks/usePreferences';
 import { useProfile, useRecords } from '~/hooks/useRecords';
 import { useServices } from '~/hooks/useServices';
-import { getLogoUri } from '~/services/profileService';
+import { getLogoUri } from '~/services/businessProfileService';
 
 export function SettingsMenu(): ReactNode {
   const { t, language, formatDate } = useLocalizer();

@@ -9,11 +9,11 @@ import { SignedContentSummary } from './SignedContentSummary';
 
 import { AppText } from '~/components/common/AppText';
 import { Button } from '~/components/common/Button';
+import { ButtonPair } from '~/components/common/ButtonPair';
 import { Footer } from '~/components/common/Footer';
 import { FormTextField } from '~/components/common/FormTextField';
 import { ScreenBody } from '~/components/common/ScreenBody';
 import { INPUT_PRESETS } from '~/components/common/inputPresets';
-import { ButtonPair } from '~/components/documents/ButtonPair';
 import { signatureInputSchema, type SignatureInput } from '~/domain/signatures';
 import { useAction } from '~/hooks/useAction';
 import { useFormField } from '~/hooks/useFormField';

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { SignatureForm } from './SignatureForm';
 
+import { LanguageToggle } from '~/components/common/LanguageToggle';
 import { Screen } from '~/components/common/Screen';
-import { LanguageToggle } from '~/components/documents/LanguageToggle';
 import { LocalizerContext, useLocalizer } from '~/hooks/useLocalizer';
 import { useServices } from '~/hooks/useServices';
 import type { SignatureKind } from '~/types/signature';

@@ -9,7 +9,7 @@ import { Button } from '~/components/common/Button';
 import { Columns } from '~/components/common/Columns';
 import { Sheet } from '~/components/common/Sheet';
 import { useAction } from '~/hooks/useAction';
-import { useConfirm } from '~/hooks/useConfirm';
+import { useConfirmDeletion } from '~/hooks/useConfirm';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { useServices } from '~/hooks/useServices';
 import { deleteSignature } from '~/services/signatureService';
@@ -33,14 +33,12 @@ export function SignatureSheet({
 }: Props): ReactNode {
   const { t } = useLocalizer();
   const services = useServices();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const { jobId, kind, signerName, filePath } = signature;
   const deleteAction = useAction(async () => {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDeletion({
       title: t('signature.delete.title'),
       message: t('signature.delete.message', { name: signerName }),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteSignature(services, jobId, kind);

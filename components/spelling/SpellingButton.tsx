@@ -12,7 +12,6 @@ type Props = {
   /** Receives the whole text after each replacement, and after each one that is undone. */
   onChangeText(text: string): void;
   disabled?: boolean;
-  className?: string;
 };
 
 export function SpellingButton({ jobId, getText, onChangeText, ...buttonProps }: Props): ReactNode {

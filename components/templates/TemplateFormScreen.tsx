@@ -14,7 +14,7 @@ import { Section } from '~/components/common/Section';
 import { LineItemEditor } from '~/components/pricing/LineItemEditor';
 import { type TemplateInput, templateInputSchema } from '~/domain/templateSchemas';
 import { useAction } from '~/hooks/useAction';
-import { useConfirm } from '~/hooks/useConfirm';
+import { useConfirmDeletion } from '~/hooks/useConfirm';
 import { useLeaveGuard } from '~/hooks/useLeaveGuard';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { useNotice } from '~/hooks/useNotice';
@@ -38,7 +38,7 @@ const EMPTY_TEMPLATE: TemplateInput = {
 export function TemplateFormScreen({ templateId }: { templateId?: string }): ReactNode {
   const { t } = useLocalizer();
   const services = useServices();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const { showSuccess } = useNotice();
   const { currency } = useProfile();
   const template = useRetainedValue(
@@ -66,11 +66,9 @@ export function TemplateFormScreen({ templateId }: { templateId?: string }): Rea
   );
 
   const requestDeletion = useAction(async ({ id, name }: Template) => {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDeletion({
       title: t('templates.delete.title', { name }),
       message: t('templates.delete.message'),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteTemplate(services, id);

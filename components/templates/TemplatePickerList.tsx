@@ -10,6 +10,7 @@ import { getTradeLabel, isListedTrade, type Trade } from '~/domain/trades';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { useProfile, useRecords } from '~/hooks/useRecords';
 import type { Template } from '~/types/template';
+import { joinParts } from '~/utils/text';
 
 const TRADE_ICONS: Record<Trade, IconName> = {
   plumbing: 'water-outline',
@@ -37,9 +38,7 @@ function TemplateRow({ template, onPress }: { template: Template; onPress(): voi
     <ListRow
       icon={isListedTrade(trade) ? TRADE_ICONS[trade] : 'wrench-outline'}
       title={name}
-      subtitle={[getTradeLabel(t, trade), lineItems.length > 0 && priceText]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinParts([getTradeLabel(t, trade), lineItems.length > 0 && priceText])}
       onPress={onPress}
     />
   );

@@ -1,9 +1,9 @@
-import { BLANK_JOB_FIELDS } from './blankJob';
 import { generateCustomers } from './generateCustomers';
 import { createRandom, type Random } from './random';
 import { createStatusEvents } from './statusEvents';
 import { COMMON_ITEMS, NOTE_SENTENCES, SERVICE_OFFERS, type ServiceOffer } from './vocabulary';
 
+import { createBlankJob } from '~/domain/draftJob';
 import { summarizeJob } from '~/domain/jobSummary';
 import { isPositive } from '~/domain/money';
 import { calculateJobTotals } from '~/domain/pricing';
@@ -95,8 +95,11 @@ function generateJob(
   const updatedAt = new Date(createdAt.getTime() + 2 * HOUR_MS).toISOString();
   const hasDiscount = random.getBoolean(0.15);
   return {
-    ...BLANK_JOB_FIELDS,
-    id: random.createId(),
+    ...createBlankJob({
+      id: random.createId(),
+      currency: 'USD',
+      createdAt: createdAt.toISOString(),
+    }),
     customerId: status === 'draft' ? null : customer.id,
     customerSnapshot: customerFieldsSchema.parse(customer),
     trade: offer.trade,
@@ -108,7 +111,6 @@ function generateJob(
     taxRatePct: random.pickItem(['8.25', '8.25', '6.75', '0']),
     discountType: hasDiscount ? random.pickItem(['percent', 'fixed'] as const) : 'none',
     discountValue: hasDiscount ? random.pickItem(['5', '10']) : '0',
-    createdAt: createdAt.toISOString(),
     updatedAt,
     completedAt: status === 'completed' ? updatedAt : null,
   };

@@ -1,14 +1,15 @@
 import { subDays } from 'date-fns/subDays';
 
-import { BLANK_JOB_FIELDS } from './blankJob';
 import { SAMPLE_CUSTOMERS } from './sampleCustomers';
 import { SAMPLE_JOBS, type SampleJob } from './sampleJobs';
 import { addSampleAudioClip, addSampleLogo, addSamplePhotos } from './sampleMedia';
 import { createStatusEvents } from './statusEvents';
 
+import { createBlankJob } from '~/domain/draftJob';
 import { addPriceEntry } from '~/domain/priceHistory';
 import type { AppServices } from '~/services/appServices';
 import { previewDocument, saveDocument } from '~/services/documentService';
+import { savePreferences } from '~/services/preferenceService';
 import { addStarterTemplates } from '~/services/templateService';
 import { EMPTY_CUSTOMER_FIELDS } from '~/types/customer';
 import type { Job } from '~/types/job';
@@ -22,15 +23,13 @@ function createJobDetails(
   const createdAt = getCurrentTime().toISOString();
   const isSavedCustomer = typeof customer === 'string';
   const job: Job = {
-    ...BLANK_JOB_FIELDS,
+    ...createBlankJob({ id: fields.id, currency: 'USD', createdAt }),
     customerId: isSavedCustomer ? customer : null,
     customerSnapshot: isSavedCustomer
       ? SAMPLE_CUSTOMERS[customer]
       : { ...EMPTY_CUSTOMER_FIELDS, ...customer },
     trade: 'plumbing',
     taxRatePct: lineItems.length > 0 ? '8.25' : '0',
-    createdAt,
-    updatedAt: createdAt,
     completedAt: fields.status === 'completed' ? createdAt : null,
     ...fields,
   };
@@ -82,6 +81,9 @@ export async function addSampleBusiness(services: AppServices): Promise<void> {
   await services.repository.commit(({ records }) => ({
     customers: [...records.customers, ...customers],
   }));
+  await savePreferences(services.keyValueStorage, {
+    lastBackupAt: subDays(services.getCurrentTime(), 3).toISOString(),
+  });
   await addSampleLogo(services);
   await addStarterTemplates(services, 'en');
   for (const sampleJob of SAMPLE_JOBS) await addSampleJob(services, sampleJob);

@@ -1,7 +1,7 @@
 // The sample photos and logo, as SVG documents.
 
-export const PHOTO_SIZE = { width: 1200, height: 900 };
-export const LOGO_SIZE = { width: 256, height: 256 };
+const PHOTO_SIZE = { width: 1200, height: 900 };
+const LOGO_SIZE = { width: 256, height: 256 };
 
 function createSvg({ width, height }: typeof PHOTO_SIZE, content: string): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${content}</svg>`;

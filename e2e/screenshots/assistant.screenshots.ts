@@ -6,8 +6,7 @@ import type { OpenOptions } from '~/e2e/support/appDriver';
 import { pressButton } from '~/e2e/support/controls';
 import { E2E_PORT } from '~/e2e/support/ports';
 import { test as sceneTest } from '~/e2e/support/scenes';
-import { buildJob, buildJobDetails } from '~/test/support/builders';
-import { buildWritingDraft } from '~/test/support/draftBuilders';
+import { buildJob, buildJobDetails, buildWritingDraft } from '~/test/support/builders';
 import type { WritingDraft } from '~/types/writingDraft';
 
 const NOTES =

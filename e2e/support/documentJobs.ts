@@ -3,8 +3,7 @@ import sharp from 'sharp';
 
 import type { AppDriver } from './appDriver';
 
-import { buildJobDetails, buildLineItem } from '~/test/support/builders';
-import { buildReportPhoto } from '~/test/support/reportPhotos';
+import { buildJobDetails, buildLineItem, buildReportPhoto } from '~/test/support/builders';
 import type { Photo } from '~/types/photo';
 
 /** Returns lines named "Fitting 001", "Fitting 002" and so on, of 3 × 4.15 each. */

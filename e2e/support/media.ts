@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { AppDriver, OpenOptions } from './appDriver';
+import { pressButton } from './controls';
 import { expect } from './fixtures';
 
 import type { Translate } from '~/locales';
@@ -17,14 +18,10 @@ export function openEmptyMediaTab(app: AppDriver, options?: OpenOptions) {
   });
 }
 
-export function clickButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 /** Opens the recorder and resolves once it has recorded `durationSec`; it is still recording. */
 export async function recordAudio(page: Page, t: Translate, durationSec: number) {
-  await clickButton(page, t('media.audio.record'));
-  await clickButton(page, t('media.recorder.start'));
+  await pressButton(page, t('media.audio.record'));
+  await pressButton(page, t('media.recorder.start'));
   await expect
     .poll(async () => (await page.getByRole('timer').innerText()) >= formatDuration(durationSec))
     .toBe(true);
@@ -32,7 +29,7 @@ export async function recordAudio(page: Page, t: Translate, durationSec: number)
 
 export async function addAudioNote(page: Page, t: Translate, durationSec: number) {
   await recordAudio(page, t, durationSec);
-  await clickButton(page, t('media.recorder.stop'));
-  await clickButton(page, t('common.actions.save'));
+  await pressButton(page, t('media.recorder.stop'));
+  await pressButton(page, t('common.actions.save'));
   await expect(page.getByRole('dialog')).toBeHidden();
 }

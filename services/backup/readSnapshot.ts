@@ -2,6 +2,7 @@ import type { CommitContext, Repository } from '~/services/storage/repository';
 import { isDamagedStoreError } from '~/services/storage/storeFile';
 import type { Job } from '~/types/job';
 import type { JobDetails } from '~/types/jobDetails';
+import { joinParts } from '~/utils/text';
 import { UserError } from '~/utils/userError';
 
 /** Runs `read` as a commit that changes nothing, so that no write can come between its reads. */
@@ -24,7 +25,7 @@ export async function readNamedJob(context: CommitContext, job: Job): Promise<Jo
   } catch (error) {
     if (!isDamagedStoreError(error)) throw error;
     throw new UserError(error.message, 'backup.errors.damagedJob', {
-      jobName: [job.customerSnapshot.name, job.serviceType].filter(Boolean).join(' · '),
+      jobName: joinParts([job.customerSnapshot.name, job.serviceType]),
     });
   }
 }

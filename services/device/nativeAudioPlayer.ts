@@ -47,7 +47,7 @@ function play(uri: string, startSec: number, listener: PlaybackListener): Playba
     }
   }
 
-  function end(reason: PlaybackEndReason): void {
+  function endPlayback(reason: PlaybackEndReason): void {
     if (!isReleased) {
       stop();
       listener.onEnd(reason);
@@ -56,15 +56,15 @@ function play(uri: string, startSec: number, listener: PlaybackListener): Playba
 
   function handleStatus(status: AudioStatus): void {
     if (status.error) {
-      end('failed');
+      endPlayback('failed');
     } else if (status.didJustFinish) {
-      end('finished');
+      endPlayback('finished');
     } else if (status.playing) {
       hasPlayed = true;
       listener.onProgress(status.currentTime);
     } else if (hasPlayed && status.timeControlStatus === 'paused') {
       // A player that the system paused would resume by itself after the call or on foregrounding.
-      end('interrupted');
+      endPlayback('interrupted');
     }
   }
 
@@ -79,9 +79,10 @@ function play(uri: string, startSec: number, listener: PlaybackListener): Playba
     }
   }
 
-  start().catch(() => end('failed'));
+  start().catch(() => endPlayback('failed'));
   return {
-    seekTo: (positionSec) => void seekExactly(player, positionSec).catch(() => end('failed')),
+    seekTo: (positionSec) =>
+      void seekExactly(player, positionSec).catch(() => endPlayback('failed')),
     stop,
   };
 }

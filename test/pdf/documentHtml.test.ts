@@ -3,11 +3,11 @@ import { assert, asyncProperty, string } from 'fast-check';
 import {
   buildCustomerFields,
   buildJob,
+  buildWritingDraft,
   buildLineItem,
   buildPayment,
 } from '~/test/support/builders';
 import { createDocumentServices, printHtml, printText } from '~/test/support/documentServices';
-import type { WritingDraft } from '~/types/writingDraft';
 
 const PRICED_JOB = {
   job: buildJob({ discountType: 'percent', discountValue: '10', taxRatePct: '8.25' }),
@@ -16,18 +16,6 @@ const PRICED_JOB = {
     buildLineItem({ kind: 'labor', description: 'Replace and test', unitPrice: '80.00' }),
   ],
 };
-
-function buildDraft(overrides: Partial<WritingDraft>): WritingDraft {
-  return {
-    id: 'draft-1',
-    jobId: 'job-1',
-    kind: 'report',
-    language: 'en',
-    body: '',
-    createdAt: '2027-01-08T16:00:00.000Z',
-    ...overrides,
-  };
-}
 
 describe('invoice', () => {
   test('prints each line with its kind, quantity, unit price and amount', async () => {
@@ -143,9 +131,13 @@ describe('notes', () => {
     const services = createDocumentServices({
       job: buildJob({ notes, includeNotesInReport: true }),
       writingDrafts: [
-        buildDraft({ body: 'Second report', createdAt: '2027-01-09T10:00:00.000Z' }),
-        buildDraft({ body: 'First report' }),
-        buildDraft({ body: 'Message', kind: 'message', createdAt: '2027-01-09T11:00:00.000Z' }),
+        buildWritingDraft({ body: 'Second report', createdAt: '2027-01-09T10:00:00.000Z' }),
+        buildWritingDraft({ body: 'First report' }),
+        buildWritingDraft({
+          body: 'Message',
+          kind: 'message',
+          createdAt: '2027-01-09T11:00:00.000Z',
+        }),
       ],
     });
 

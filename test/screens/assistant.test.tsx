@@ -4,8 +4,12 @@ import { CANNED_RESULTS, FAKE_DELAY_MS } from '~/dev/fakeAssistant';
 import { AssistantError } from '~/services/assistant/assistantError';
 import { savePreferences } from '~/services/preferenceService';
 import { createFakeServices, type FakeServices } from '~/test/fakes/fakeServices';
-import { buildJob, buildJobDetails, buildProfile } from '~/test/support/builders';
-import { buildWritingDraft } from '~/test/support/draftBuilders';
+import {
+  buildJob,
+  buildJobDetails,
+  buildProfile,
+  buildWritingDraft,
+} from '~/test/support/builders';
 import { advanceTime, changeAppState, press, renderApp, typeText } from '~/test/support/renderApp';
 import type { WritingDraft } from '~/types/writingDraft';
 

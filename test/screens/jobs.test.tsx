@@ -218,15 +218,25 @@ test('uncommitted-edit: notes typed before backgrounding survive a restart', asy
   expect(repository.getRecords().jobs[0].notes).toBe('Shutoff is behind the dryer');
 });
 
-test('a save that fails on a full disk keeps the text, and succeeds on retry', async () => {
-  const { repository, fileSystem } = await openJob();
-  fileSystem.setFreeByteCount(0);
+async function failAutosave() {
+  const services = await openJob();
+  services.fileSystem.setFreeByteCount(0);
   await typeText('Work details', 'Replaced the anode.');
   await advanceTime(AUTOSAVE_DELAY_MS);
-  expect(screen.getByText(/not saved yet/)).toBeVisible();
-  expect(getField('Work details')).toHaveDisplayValue('Replaced the anode.');
+  return services;
+}
 
+test('a save that fails on a full disk says so and keeps the text', async () => {
+  await failAutosave();
+
+  expect(screen.getByText(/not saved yet.*space/)).toBeVisible();
+  expect(getField('Work details')).toHaveDisplayValue('Replaced the anode.');
+});
+
+test('retrying a failed save stores the text', async () => {
+  const { repository, fileSystem } = await failAutosave();
   fileSystem.setFreeByteCount(1e9);
+
   await press('Try again');
 
   expect(repository.getRecords().jobs[0].workDetails).toBe('Replaced the anode.');

@@ -58,11 +58,19 @@ describe('permissions', () => {
     expect(screen.getByText('Photo access is off')).toBeOnTheScreen();
   });
 
-  test('explains a denied microphone, and notices a later grant', async () => {
+  test('explains a denied microphone', async () => {
+    const services = await openMediaTab();
+    services.audioRecorder.isDenied = true;
+
+    await press('Record audio');
+
+    expect(screen.getByText('Microphone access is off')).toBeOnTheScreen();
+  });
+
+  test('notices a microphone permission granted after a denial', async () => {
     const services = await openMediaTab();
     services.audioRecorder.isDenied = true;
     await press('Record audio');
-    expect(screen.getByText('Microphone access is off')).toBeOnTheScreen();
     await press('Not now');
 
     services.audioRecorder.isDenied = false;

@@ -30,7 +30,7 @@ import {
   lineItemArbitrary,
   pricingTermsArbitrary,
 } from '~/test/support/pricingArbitraries';
-import { createNumberFormatter } from '~/utils/numberFormatter';
+import { createNumberFormatter } from '~/utils/numberFormat';
 
 const JOB_ID = 'job-1';
 const { formatMoney } = createNumberFormatter('en-US');

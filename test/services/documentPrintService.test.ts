@@ -1,12 +1,12 @@
 import { previewDocument } from '~/services/documentService';
 import { writeFakeImage } from '~/test/fakes/fakeImageProcessor';
+import { buildReportPhoto } from '~/test/support/builders';
 import {
   createDocumentServices,
   previewJob,
   printHtml,
   printText,
 } from '~/test/support/documentServices';
-import { buildReportPhoto } from '~/test/support/reportPhotos';
 import type { Photo } from '~/types/photo';
 
 const REPORT = { kind: 'report', language: 'en' } as const;

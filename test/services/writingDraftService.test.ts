@@ -5,8 +5,7 @@ import {
   updateWritingDraft,
 } from '~/services/writingDraftService';
 import { createFakeServices, FAKE_CURRENT_TIME } from '~/test/fakes/fakeServices';
-import { buildJob, buildJobDetails } from '~/test/support/builders';
-import { buildWritingDraft } from '~/test/support/draftBuilders';
+import { buildJob, buildJobDetails, buildWritingDraft } from '~/test/support/builders';
 
 const INPUT = { kind: 'message', language: 'es', body: 'Ya quedó.' } as const;
 const FIRST_DRAFT = buildWritingDraft({ id: 'first' });

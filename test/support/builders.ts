@@ -1,37 +1,17 @@
+import { createDefaultProfile } from '~/domain/businessProfile';
 import type { BusinessProfile } from '~/types/businessProfile';
 import type { Customer, CustomerFields } from '~/types/customer';
 import type { Job } from '~/types/job';
 import { EMPTY_JOB_STORES, type JobDetails } from '~/types/jobDetails';
 import type { JobPayment } from '~/types/jobPayment';
 import type { LineItem } from '~/types/lineItem';
+import type { Photo } from '~/types/photo';
+import type { WritingDraft } from '~/types/writingDraft';
 
 const CREATED_AT = '2027-01-08T16:00:00.000Z';
 
 export function buildProfile(overrides: Partial<BusinessProfile> = {}): BusinessProfile {
-  return {
-    id: 'profile-1',
-    name: 'Montoya Plumbing',
-    tradeLine: '',
-    address: '',
-    phone: '',
-    email: '',
-    logoPath: null,
-    currency: 'USD',
-    taxId: '',
-    licenseNumber: '',
-    legalNotice: '',
-    paymentInstructions: '',
-    terms: '',
-    taxLabel: '',
-    paymentTermDays: null,
-    estimateValidityDays: null,
-    paperSize: 'letter',
-    estimatePrefix: 'EST-',
-    invoicePrefix: 'INV-',
-    nextEstimateNo: 1,
-    nextInvoiceNo: 1,
-    ...overrides,
-  };
+  return { ...createDefaultProfile('profile-1', 'US'), name: 'Montoya Plumbing', ...overrides };
 }
 
 export function buildCustomerFields(overrides: Partial<CustomerFields> = {}): CustomerFields {
@@ -110,6 +90,34 @@ export function buildPayment(overrides: Partial<JobPayment> = {}): JobPayment {
     method: 'cash',
     paidOn: '2027-01-08',
     note: '',
+    ...overrides,
+  };
+}
+
+export function buildWritingDraft(overrides: Partial<WritingDraft> = {}): WritingDraft {
+  return {
+    id: 'draft-1',
+    jobId: 'job-1',
+    kind: 'report',
+    language: 'en',
+    body: 'Replaced the heating element.',
+    createdAt: '2027-01-08T15:00:00.000Z',
+    ...overrides,
+  };
+}
+
+export function buildReportPhoto(index: number, overrides: Partial<Photo> = {}): Photo {
+  return {
+    id: `photo-${index}`,
+    jobId: 'job-1',
+    filePath: `job-data/job-1/photos/photo-${index}.jpg`,
+    thumbnailPath: `job-data/job-1/photos/photo-${index}-thumbnail.jpg`,
+    width: 2048,
+    height: 1536,
+    includeInReport: true,
+    caption: '',
+    stage: 'none',
+    takenAt: '2027-01-08T16:00:00.000Z',
     ...overrides,
   };
 }

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { JobLoader } from '~/components/common/JobLoader';
+import { JobLoader } from '~/components/jobs/JobLoader';
 import { JobScreen } from '~/components/jobs/JobScreen';
 
 export default function JobRoute(): ReactNode {

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { JobLoader } from '~/components/common/JobLoader';
 import { NotFoundScreen } from '~/components/common/NotFoundScreen';
 import { PreviewScreen } from '~/components/documents/PreviewScreen';
+import { JobLoader } from '~/components/jobs/JobLoader';
 import { documentKindSchema } from '~/types/generatedDocument';
 
 export default function PreviewRoute(): ReactNode {

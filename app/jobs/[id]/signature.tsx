@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { JobLoader } from '~/components/common/JobLoader';
 import { NotFoundScreen } from '~/components/common/NotFoundScreen';
+import { JobLoader } from '~/components/jobs/JobLoader';
 import { SignatureScreen } from '~/components/signatures/SignatureScreen';
 import { signatureKindSchema } from '~/types/signature';
 

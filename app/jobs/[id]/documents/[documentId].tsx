@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { JobLoader } from '~/components/common/JobLoader';
 import { SavedDocumentScreen } from '~/components/documents/SavedDocumentScreen';
+import { JobLoader } from '~/components/jobs/JobLoader';
 
 export default function SavedDocumentRoute(): ReactNode {
   const { id, documentId } = useLocalSearchParams<{ id: string; documentId: string }>();

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { JobLoader } from '~/components/common/JobLoader';
+import { JobLoader } from '~/components/jobs/JobLoader';
 import { PhotoScreen } from '~/components/media/PhotoScreen';
 
 export default function PhotoRoute(): ReactNode {

@@ -6,6 +6,7 @@ export type NumberFormatter = {
   formatMoney(amount: string, currency: string): string;
   /** Shows a quantity or a percentage without trailing zeros. */
   formatDecimal(value: string): string;
+  formatCount(count: number): string;
   formatByteCount(byteCount: number): string;
   getCurrencySymbol(currency: string): string;
 };
@@ -44,6 +45,7 @@ export function createNumberFormatter(regionTag: string): NumberFormatter {
     decimalSeparator: getFormat(1).format(1.5).includes(',') ? ',' : '.',
     formatMoney: (amount, currency) => formatExactly(amount, 2, currency),
     formatDecimal: (value) => formatExactly(value, 0),
+    formatCount: (count) => getFormat(0).format(count),
     formatByteCount(byteCount) {
       const unitIndex = Math.floor(Math.log10(Math.max(byteCount, 1)) / 3);
       const scaledCount = byteCount / 1000 ** unitIndex;

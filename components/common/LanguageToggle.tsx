@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '~/components/common/Button';
+import { Button } from './Button';
+
 import { useLocalizer } from '~/hooks/useLocalizer';
 import type { Language } from '~/types/preferences';
 

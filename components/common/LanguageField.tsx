@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '~/components/common/AppText';
-import { SegmentedControl } from '~/components/common/SegmentedControl';
+import { AppText } from './AppText';
+import { SegmentedControl } from './SegmentedControl';
+
 import { useLocalizer } from '~/hooks/useLocalizer';
-import { type Language, languageSchema } from '~/types/preferences';
+import { type Language } from '~/types/preferences';
+import { getLanguageOptions } from '~/utils/languages';
 
 type Props = {
   label: string;
@@ -20,13 +22,7 @@ export function LanguageField(props: Props): ReactNode {
       <AppText variant="label" color="textMuted" aria-hidden>
         {props.label}
       </AppText>
-      <SegmentedControl<Language>
-        {...props}
-        segments={languageSchema.options.map((value) => ({
-          value,
-          label: t(`common.languages.${value}`),
-        }))}
-      />
+      <SegmentedControl<Language> {...props} segments={getLanguageOptions(t)} />
     </View>
   );
 }

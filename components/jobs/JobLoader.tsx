@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { Button } from './Button';
-import { ErrorState } from './ErrorState';
-import { NotFoundScreen } from './NotFoundScreen';
-import { Screen } from './Screen';
-import { ScreenBody } from './ScreenBody';
-import { SkeletonCards } from './SkeletonCards';
-
+import { Button } from '~/components/common/Button';
+import { ErrorState } from '~/components/common/ErrorState';
+import { NotFoundScreen } from '~/components/common/NotFoundScreen';
+import { Screen } from '~/components/common/Screen';
+import { ScreenBody } from '~/components/common/ScreenBody';
+import { SkeletonCards } from '~/components/common/SkeletonCards';
 import { useDeleteJob } from '~/hooks/useDeleteJob';
 import { useJobLoading } from '~/hooks/useJobLoading';
 import { useLocalizer } from '~/hooks/useLocalizer';

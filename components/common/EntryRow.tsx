@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '~/components/common/AppText';
-import type { IconName } from '~/components/common/Icon';
-import { IconTile } from '~/components/common/IconTile';
-import { Touchable } from '~/components/common/Touchable';
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Touchable } from './Touchable';
+
 import { useCompactLayout } from '~/hooks/useCompactLayout';
 
 /** A longer amount would leave too little room for the title beside it. */

@@ -1,4 +1,4 @@
-import { saveProfile } from '~/services/profileService';
+import { saveProfile } from '~/services/businessProfileService';
 import { createFakeServices } from '~/test/fakes/fakeServices';
 import { buildProfile } from '~/test/support/builders';
 import { joinUri } from '~/utils/uri';

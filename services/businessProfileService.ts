@@ -1,6 +1,4 @@
 import type { AppServices } from './appServices';
-import { getLogoPath } from './storage/paths';
-import type { Change } from './storage/repository';
 import { createStarterTemplates } from './templateService';
 import { deleteCacheFiles } from './temporaryFiles';
 
@@ -10,6 +8,8 @@ import {
   profileInputSchema,
 } from '~/domain/businessProfile';
 import { parseInput } from '~/domain/fieldSchemas';
+import { getLogoPath } from '~/services/storage/paths';
+import type { Change } from '~/services/storage/repository';
 import type { BusinessProfile } from '~/types/businessProfile';
 import type { Language } from '~/types/preferences';
 

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '~/components/common/Button';
-import { Dialog } from '~/components/common/Dialog';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+
 import { useAction } from '~/hooks/useAction';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { useServices } from '~/hooks/useServices';
