@@ -229,7 +229,7 @@ async function failAutosave() {
 test('a save that fails on a full disk says so and keeps the text', async () => {
   await failAutosave();
 
-  expect(screen.getByText(/not saved yet.*space/)).toBeVisible();
+  expect(screen.getByText(/not saved yet.*out of storage/)).toBeVisible();
   expect(getField('Work details')).toHaveDisplayValue('Replaced the anode.');
 });
 
