@@ -1,4 +1,5 @@
 import type { Job, JobStatus } from '~/types/job';
+import { compareText } from '~/utils/text';
 
 export type JobsByStatus = Record<JobStatus, Job[]>;
 
@@ -7,25 +8,18 @@ export function getJobListDate(job: Job): string {
   return job.completedAt ?? job.serviceDate ?? job.createdAt;
 }
 
-// An unchanged job keeps its identity, so each date is parsed once.
-const sortTimeCache = new WeakMap<Job, number>();
-
-/** A calendar date is read as local noon, so that it sorts among that day's timestamps. */
-function getSortTime(job: Job): number {
-  let time = sortTimeCache.get(job);
-  if (time === undefined) {
-    const date = getJobListDate(job);
-    time = Date.parse(date === job.serviceDate ? `${date}T12:00:00` : date);
-    sortTimeCache.set(job, time);
-  }
-  return time;
+/** A service date is read as local noon, so that it sorts among that day's timestamps. */
+function getSortTimestamp(job: Job): string {
+  const date = getJobListDate(job);
+  return date === job.serviceDate ? new Date(`${date}T12:00:00`).toISOString() : date;
 }
 
 /** Each group is ordered latest first. */
 export function groupJobsByStatus(jobs: Job[]): JobsByStatus {
   const groups: JobsByStatus = { draft: [], active: [], completed: [] };
   for (const job of jobs) groups[job.status].push(job);
-  for (const group of Object.values(groups)) group.sort((a, b) => getSortTime(b) - getSortTime(a));
+  for (const group of Object.values(groups))
+    group.sort((a, b) => compareText(getSortTimestamp(b), getSortTimestamp(a)));
   return groups;
 }
 

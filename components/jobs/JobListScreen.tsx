@@ -21,6 +21,7 @@ import { useCompactLayout } from '~/hooks/useCompactLayout';
 import { useJobListState } from '~/hooks/useJobListState';
 import { useJobSearch } from '~/hooks/useJobSearch';
 import { useLocalizer } from '~/hooks/useLocalizer';
+import { usePagedItems } from '~/hooks/usePagedItems';
 import { useFocusedJobs } from '~/hooks/useRecords';
 import { type Job, type JobStatus, jobStatusSchema } from '~/types/job';
 
@@ -51,6 +52,8 @@ export function JobListScreen(): ReactNode {
     () => (hasQuery ? addStatusHeadings(matches) : groups[segment]),
     [hasQuery, matches, groups, segment]
   );
+
+  const { loadedItems, loadMoreItems } = usePagedItems(items);
 
   const renderItem = useCallback(
     ({ item }: { item: ListItem }) => (
@@ -104,7 +107,9 @@ export function JobListScreen(): ReactNode {
         />
       }>
       <FlashList
-        data={items}
+        data={loadedItems}
+        onEndReached={loadMoreItems}
+        onEndReachedThreshold={4}
         renderItem={renderItem}
         keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
         getItemType={(item) => typeof item}

@@ -38,3 +38,17 @@ test('unreadable data', async ({ app, page, t, capture }) => {
   await page.getByText(t('common.startup.failedTitle')).waitFor();
   await capture('startup-failed');
 });
+
+test('a damaged file', async ({ app, page, t, capture }) => {
+  await app.open({ changes: [{ personalDictionary: ['cespol'] }] });
+  await page.evaluate(() => {
+    const { fileSystem } = window.devTools;
+    return fileSystem.writeText(
+      `${fileSystem.documentDirectoryUri}data/personalDictionary.json`,
+      '{'
+    );
+  });
+  await app.restart();
+  await page.getByText(t('common.startup.recoveredTitle')).waitFor();
+  await capture('startup-recovered');
+});
