@@ -9,7 +9,7 @@ const colors = Object.fromEntries(
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   // Absolute, because dev/ shares this file and is exported from its own directory.
-  content: [path.join(__dirname, '{app,components}/**/*.tsx')],
+  content: [path.join(__dirname, '{app,components}/**/*.{ts,tsx}')],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   // Each Inter weight is its own family, so the font-* classes select a family, not a weight.

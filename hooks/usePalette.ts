@@ -1,13 +1,13 @@
-import { useColorScheme } from 'react-native';
-
-import { usePreference } from './usePreferences';
+import { createContext, useContext } from 'react';
 
 import { type Palette, palettes } from '~/constants/theme';
 
-export function useThemeScheme(): 'light' | 'dark' {
-  const themeMode = usePreference('themeMode');
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return themeMode === 'system' ? systemScheme : themeMode;
+export type ThemeScheme = keyof typeof palettes;
+
+export const ThemeSchemeContext = createContext<ThemeScheme>('light');
+
+export function useThemeScheme(): ThemeScheme {
+  return useContext(ThemeSchemeContext);
 }
 
 /** For props that take a color value; styles use the Tailwind classes of the same names. */

@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { colorScheme, vars } from 'nativewind';
 import { type ReactNode, useEffect, useMemo } from 'react';
-import { View } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 import {
   configureFonts,
   MD3DarkTheme,
@@ -13,10 +13,10 @@ import {
 import { NoticeHost } from './NoticeHost';
 
 import { fontFamilies, palettes } from '~/constants/theme';
-import { useThemeScheme } from '~/hooks/usePalette';
+import { type ThemeScheme, ThemeSchemeContext } from '~/hooks/usePalette';
 import { usePreference } from '~/hooks/usePreferences';
 
-function createPaperTheme(scheme: 'light' | 'dark'): MD3Theme {
+function createPaperTheme(scheme: ThemeScheme): MD3Theme {
   const baseTheme = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const palette = palettes[scheme];
   return {
@@ -40,7 +40,8 @@ function createPaperTheme(scheme: 'light' | 'dark'): MD3Theme {
 
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
   const themeMode = usePreference('themeMode');
-  const scheme = useThemeScheme();
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = themeMode === 'system' ? systemScheme : themeMode;
   const paperTheme = useMemo(() => createPaperTheme(scheme), [scheme]);
   const colorVariables = useMemo(() => vars(palettes[scheme]), [scheme]);
 
@@ -48,13 +49,15 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   useEffect(() => colorScheme.set(themeMode), [themeMode]);
 
   return (
-    <View className="flex-1" style={colorVariables}>
-      <View className="flex-1 bg-background">
-        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-        <PaperProvider theme={paperTheme}>{children}</PaperProvider>
-        {/* After PaperProvider, so that notices appear above its sheets and dialogs. */}
-        <NoticeHost />
+    <ThemeSchemeContext value={scheme}>
+      <View className="flex-1" style={colorVariables}>
+        <View className="flex-1 bg-background">
+          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+          <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+          {/* After PaperProvider, so that notices appear above its sheets and dialogs. */}
+          <NoticeHost />
+        </View>
       </View>
-    </View>
+    </ThemeSchemeContext>
   );
 }

@@ -97,3 +97,13 @@ div[role='dialog'] {
 [role='tabpanel'][aria-hidden='true'] {
   visibility: hidden;
 }
+
+/* Tailwind's base styles would override placeholderTextColor. */
+:is(input, textarea)::placeholder {
+  color: var(--placeholderTextColor) !important;
+}
+
+/* A picker lies over its field at 1% opacity, the least at which TalkBack still finds it. */
+select[style*='opacity'] {
+  opacity: 0 !important;
+}

@@ -128,7 +128,7 @@ export const SAMPLE_JOBS: SampleJob[] = [
       discountValue: '10',
     },
     lineItems: [
-      ['part', 'Heating element, 4500 W', '2', '50.00'],
+      ['part', 'Heating element', '2', '50.00'],
       ['labor', 'Labor', '1', '80.00'],
     ],
     payments: [['100.00', 'cash']],
