@@ -24,7 +24,7 @@ const lightPalette = {
   overlayText: '#FFFFFF',
   viewerBackground: '#000000',
   neutralTint: '#E6E6E6',
-  infoTint: '#E5F2FA',
+  infoTint: '#E8F4FB',
   successTint: '#E7F7EE',
   warningTint: '#FFF4DE',
   dangerTint: '#FFE5E5',

@@ -98,7 +98,8 @@ div[role='dialog'] {
   visibility: hidden;
 }
 
-/* Tailwind's base styles would override placeholderTextColor. */
+/* Tailwind's base styles give a placeholder a fixed grey. */
+:is(input, textarea):placeholder-shown,
 :is(input, textarea)::placeholder {
   color: var(--placeholderTextColor) !important;
 }
