@@ -42,7 +42,7 @@ export function AudioSection({ jobId, isRecorderOpen }: Props): ReactNode {
               onPress={() => save.run(recording)}
             />
             <Button
-              variant="dangerText"
+              variant="text"
               isSmall
               label={t('common.actions.discard')}
               onPress={() => discard.run(recording)}
