@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
 
 import { usePalette } from '~/hooks/usePalette';
 
-const FILLED = 'min-h-[52px] px-3';
+const FILLED = 'min-h-[52px] px-2';
 
 const VARIANTS = {
   primary: { classes: `${FILLED} border border-accentBorder bg-accent`, color: 'onAccent' },
