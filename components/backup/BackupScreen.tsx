@@ -75,7 +75,7 @@ export function BackupScreen(): ReactNode {
             variant="primary"
             icon="archive-arrow-up-outline"
             label={t('backup.create.action')}
-            isPending={create.isPending}
+            disabled={create.isPending}
             onPress={() => create.run(includesMedia)}
           />
         }>
